@@ -1,0 +1,3 @@
+import { buildKeyboardAssets } from './assets/buildKeyboardAssets';
+
+buildKeyboardAssets();
