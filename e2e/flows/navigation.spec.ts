@@ -1,0 +1,26 @@
+import { openApp, openScreen } from '../support/app';
+import { expect, test } from '../support/fixtures';
+
+const SCREEN_TITLES = [
+  'Try it',
+  'My words',
+  'Backup & restore',
+  'Settings',
+  'Help',
+  'Setup',
+];
+
+test('the drawer opens each screen', async ({ page }) => {
+  await openApp(page);
+  for (const title of SCREEN_TITLES) {
+    await openScreen(page, title);
+    await expect(page.getByRole('heading').first()).toHaveText(title);
+  }
+});
+
+test('the drawer is permanent from a width of 840', async ({ page }) => {
+  await page.setViewportSize({ width: 840, height: 800 });
+  await openApp(page);
+  await expect(page.getByRole('menuitem', { name: 'Help' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Open menu' })).toBeHidden();
+});

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+import { updateSettings } from './app';
+
+const OUTPUT_DIRECTORY = 'screenshots/app';
+const VIEWPORTS = {
+  tablet: { width: 1280, height: 800 },
+  landscape: { width: 780, height: 360 },
+  phone: { width: 360, height: 780 },
+};
+/** For example `SCREENSHOT_VARIANTS='phone-light|tablet-dark-as'`. */
+const VARIANT_FILTER = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
+
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    // One frame measures the new size, and the next renders with it.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => requestIdleCallback(resolve));
+  });
+}
+
+/**
+ * Saves the current state as `<name>-<viewport>-<scheme>-<language>.png` for
+ * every combination, and leaves the page as a light English phone.
+ */
+export async function captureScreenshots(
+  page: Page,
+  name: string,
+): Promise<void> {
+  for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
+    for (const colorScheme of ['dark', 'light'] as const) {
+      for (const language of ['as', 'en']) {
+        const variant = `${viewportName}-${colorScheme}-${language}`;
+        if (!VARIANT_FILTER.test(variant)) {
+          continue;
+        }
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({ colorScheme });
+        await updateSettings(page, { language });
+        await waitForLayout(page);
+        await page.screenshot({
+          path: `${OUTPUT_DIRECTORY}/${name}-${variant}.png`,
+          animations: 'disabled',
+        });
+      }
+    }
+  }
+  await page.setViewportSize(VIEWPORTS.phone);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await updateSettings(page, { language: 'en' });
+}

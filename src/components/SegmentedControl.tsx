@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import { RADII, SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+import { TouchTarget } from './TouchTarget';
+
+export interface SegmentOption<T> {
+  value: T;
+  label: string;
+}
+
+interface SegmentedControlProps<T> {
+  /** The spoken name of the group. */
+  label: string;
+  options: readonly SegmentOption<T>[];
+  value: T;
+  onChange(value: T): void;
+  /** `tab` switches between views; `radio` chooses a value. */
+  role?: 'radio' | 'tab';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radio',
+  style,
+}: SegmentedControlProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, style]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <TouchTarget
+            key={option.value}
+            role={role}
+            aria-label={option.label}
+            aria-checked={role === 'radio' ? isSelected : undefined}
+            aria-selected={role === 'tab' ? isSelected : undefined}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'onPrimary' : 'secondaryText'}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </TouchTarget>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    flexDirection: 'row',
+    maxWidth: '100%',
+    borderRadius: RADII.control,
+    backgroundColor: colors.inset,
+  },
+  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.badge,
+    backgroundColor: colors.inset,
+  },
+  selected: { backgroundColor: colors.primary },
+  label: { textAlign: 'center' },
+}));

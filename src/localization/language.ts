@@ -1,0 +1,6 @@
+export type Language = 'en' | 'as';
+
+/** Returns the first supported language in `languageCodes`, or English. */
+export function selectLanguage(languageCodes: readonly string[]): Language {
+  return languageCodes.find(code => code === 'as' || code === 'en') ?? 'en';
+}

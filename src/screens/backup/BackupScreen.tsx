@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+
+export function BackupScreen(): ReactElement {
+  return (
+    <Screen>
+      <LoadingState />
+    </Screen>
+  );
+}

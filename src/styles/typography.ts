@@ -1,0 +1,32 @@
+import type { TextStyle } from 'react-native';
+import { TEXT_VARIANTS, type TextVariant } from './tokens';
+
+/** Android finds NotoSansBengali.ttf and its `_bold` file by this name. */
+export const ASSAMESE_FONT_FAMILY = 'NotoSansBengali';
+
+const LATIN_LINE_HEIGHT_RATIO = 1.35;
+/** Leaves room for signs above and below a conjunct. */
+const ASSAMESE_LINE_HEIGHT_RATIO = 1.6;
+const ASSAMESE_CHARACTER = /[\u0964\u0965\u0980-\u09FF]/;
+
+export function containsAssamese(text: string): boolean {
+  return ASSAMESE_CHARACTER.test(text);
+}
+
+export function getFontStyle(fontSize: number, isAssamese: boolean): TextStyle {
+  return isAssamese
+    ? {
+        fontSize,
+        fontFamily: ASSAMESE_FONT_FAMILY,
+        lineHeight: Math.round(fontSize * ASSAMESE_LINE_HEIGHT_RATIO),
+      }
+    : { fontSize, lineHeight: Math.round(fontSize * LATIN_LINE_HEIGHT_RATIO) };
+}
+
+export function getTextStyle(
+  variant: TextVariant,
+  isAssamese: boolean,
+): TextStyle {
+  const { fontSize, fontWeight } = TEXT_VARIANTS[variant];
+  return { ...getFontStyle(fontSize, isAssamese), fontWeight };
+}
