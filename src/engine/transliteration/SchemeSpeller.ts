@@ -1,9 +1,19 @@
-import { HASANTA } from '../text/characters';
+import { HASANTA, ZWNJ } from '../text/characters';
 import type { Transliterator } from './Transliterator';
 
 /** Text that can stand between two rules, in order of preference. */
 const SEPARATORS = ['a', '', '_', '~', '_~'];
+/** Silences the inherent vowel, so no `a` is typed before it. */
+const VISIBLE_HASANTA = HASANTA + ZWNJ;
 const MAX_FRAGMENT_LENGTH = 4;
+
+/**
+ * A joined ব is `w` or `b`, and a joined য is `y` or `z`. The second letter is
+ * the one that is pronounced in ব্ব, ম্ব, ৰ্ব and ৰ্য.
+ */
+function matchPronunciation(spelling: string): string {
+  return spelling.replace(/([bmr])w/g, '$1b').replace(/ry/g, 'rz');
+}
 
 /** Converts an Assamese word to the Latin text that transliterates to it. */
 export class SchemeSpeller {
@@ -36,8 +46,7 @@ export class SchemeSpeller {
       offset += fragment.length;
       spelling = this.extendSpelling(spelling, fragment, word.slice(0, offset));
     }
-    // Both letters give a joined ব, which is pronounced b after these consonants.
-    return spelling.replace(/([bmr])w/g, '$1b');
+    return matchPronunciation(spelling);
   }
 
   private addSpelling(fragment: string, latin: string): void {
@@ -63,10 +72,11 @@ export class SchemeSpeller {
     const fragmentSpellings = this.spellingsByFragment.get(fragment) ?? [
       fragment,
     ];
+    const separators = fragment === VISIBLE_HASANTA ? [''] : SEPARATORS;
     return (
       fragmentSpellings
         .flatMap(latin =>
-          SEPARATORS.map(separator => spelling + separator + latin),
+          separators.map(separator => spelling + separator + latin),
         )
         .find(
           candidate =>
