@@ -23,8 +23,8 @@ const CLDR_MODULES = [
   'cldr-annotations-full/annotations/as/annotations.json',
   'cldr-annotations-derived-full/annotationsDerived/as/annotations.json',
 ];
-/** Tesseract's list mixes in Bengali words, which this letter identifies. */
-const LINE_WITH_BENGALI_RA = /^.*\u09B0.*$/gm;
+/** Tesseract's list mixes in Bengali words, known by র or by a Bengali suffix. */
+const BENGALI_LINE = /^.*(?:\u09B0.*|েৰ|গুল[িো](?:ৰ|তে|কে)?)$/gm;
 
 export function readAssameseText(inputPath: string): string {
   const bytes = readFileSync(inputPath);
@@ -57,7 +57,7 @@ export function readAssameseSources(inputPaths: string[]): AssameseSources {
       commonVoice: splitPhrases(commonVoice),
       chat: splitPhrases(readTable('sources/assameseChat.txt').join('\n')),
     },
-    tesseractWords: collectWords(tesseract.replace(LINE_WITH_BENGALI_RA, '')),
+    tesseractWords: collectWords(tesseract.replace(BENGALI_LINE, '')),
     cldrWords: collectWords(cldr.join('\n')),
     vocabulary: expandVocabulary(readTable('sources/assameseVocabulary.tsv')),
     excludedWords: readWordSet('sources/assameseExcluded.txt'),

@@ -15,14 +15,11 @@ import {
   type Counts,
 } from './counts';
 import { findJoinerSpellings } from './joiners';
-import { correctWord, findCommonerVariants } from './misspellings';
-import { splitSuffixes } from './suffixes';
-import { isWholeWord } from './wordFilters';
+import { correctWord } from './misspellings';
+import { selectWords } from './wordSelection';
 
 const TESSERACT_FREQUENCY = 1;
 const CLDR_FREQUENCY = 4;
-const MAX_TYPO_FREQUENCY = 2 * LEIPZIG_WEIGHT;
-const MIN_TYPO_VARIANT_RATIO = 5;
 
 /** Rewrites the sources so that each word has one, correct spelling. */
 function unifySpellings(sources: AssameseSources): AssameseSources {
@@ -68,45 +65,6 @@ function measureFrequencies(sources: AssameseSources): Counts {
   return frequencies;
 }
 
-function selectWords(sources: AssameseSources): Counts {
-  const { corrections, excludedWords, tesseractWords, validWords, vocabulary } =
-    sources;
-  const frequencies = measureFrequencies(sources);
-  const variants = findCommonerVariants(frequencies);
-  const requiredWords = new Set([
-    ...vocabulary.keys(),
-    ...corrections.values(),
-  ]);
-
-  const isProbableTypo = (word: string): boolean => {
-    const frequency = getCount(frequencies, word);
-    const variantFrequency = getCount(frequencies, variants.get(word) ?? word);
-    return (
-      frequency <= MAX_TYPO_FREQUENCY &&
-      variantFrequency >= frequency * MIN_TYPO_VARIANT_RATIO &&
-      !validWords.has(word)
-    );
-  };
-  const isAcceptable = (word: string): boolean =>
-    isWholeWord(word, frequencies) &&
-    !excludedWords.has(word) &&
-    !isProbableTypo(word);
-  const isConfirmed = (word: string): boolean =>
-    getCount(frequencies, word) > LEIPZIG_WEIGHT || tesseractWords.has(word);
-  const hasListedStem = (word: string): boolean =>
-    splitSuffixes(word).some(
-      ({ stem }) => isConfirmed(stem) && isAcceptable(stem),
-    );
-
-  return new Map(
-    [...frequencies].filter(
-      ([word]) =>
-        requiredWords.has(word) ||
-        (isAcceptable(word) && (isConfirmed(word) || hasListedStem(word))),
-    ),
-  );
-}
-
 function selectPairs(corpus: Corpus, words: Counts): Counts {
   return new Map(
     [...countWeighted(corpus, countPairs)].filter(
@@ -122,6 +80,6 @@ export function buildAssameseTables(sources: AssameseSources): {
   pairs: Counts;
 } {
   const unifiedSources = unifySpellings(sources);
-  const words = selectWords(unifiedSources);
+  const words = selectWords(measureFrequencies(unifiedSources), unifiedSources);
   return { words, pairs: selectPairs(unifiedSources.corpus, words) };
 }

@@ -1,8 +1,8 @@
 /** Prints unlabelled misspelling candidates: word, variant and both counts. */
-import { isWellFormedWord } from '../../src/engine/text/orthography';
 import { readAssameseSources } from './assameseSources';
 import { countWords, getCount, sortCounts } from './counts';
 import { findCommonerVariants } from './misspellings';
+import { isWholeWord } from './wordFilters';
 
 const MIN_VARIANT_COUNT = 10;
 
@@ -19,7 +19,7 @@ for (const [word, count] of sortCounts(counts)) {
     variant &&
     getCount(counts, variant) >= MIN_VARIANT_COUNT &&
     !labelledWords.has(word) &&
-    [word, variant].every(isWellFormedWord)
+    [word, variant].every(token => isWholeWord(token, counts))
   ) {
     console.log([word, variant, count, counts.get(variant)].join('\t'));
   }

@@ -1,3 +1,4 @@
+import { isWellFormedWord } from '../../src/engine/text/orthography';
 import { getCount, type Counts } from './counts';
 import { splitSuffixes } from './suffixes';
 
@@ -20,12 +21,25 @@ const CONFUSIONS: [RegExp, string][] = [
   [/ৱ/g, 'ব'],
 ];
 
-/** A shorter stem also starts unrelated words, as নিল starts নিলে. */
+/** Misspellings that also occur as the last part of many compounds. */
+const MISSPELLED_COMPOUND_PARTS: [RegExp, string][] = [
+  [/সমুহ/, 'সমূহ'],
+  [/গ্ৰহন(?!ক্ষ)/, 'গ্ৰহণ'],
+  [/পুৰ্ণ/, 'পূৰ্ণ'],
+  [/মুলক$/, 'মূলক'],
+  // The verbs ভাবে and নাভাবে are correct.
+  [/(?<=.{3})ভাবে/, 'ভাৱে'],
+];
+
+/** A shorter misspelling also starts unrelated words, so its correction must be attested. */
 const MIN_UNAMBIGUOUS_STEM_LENGTH = 5;
 
-function getConfusionKey(word: string): string {
-  return CONFUSIONS.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+function applyReplacements(
+  word: string,
+  replacements: [RegExp, string][],
+): string {
+  return replacements.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
     word,
   );
 }
@@ -37,7 +51,7 @@ function getConfusionKey(word: string): string {
 export function findCommonerVariants(counts: Counts): Map<string, string> {
   const wordsByKey = new Map<string, string[]>();
   for (const word of counts.keys()) {
-    const key = getConfusionKey(word);
+    const key = applyReplacements(word, CONFUSIONS);
     wordsByKey.set(key, [...(wordsByKey.get(key) ?? []), word]);
   }
   const variants = new Map<string, string>();
@@ -52,7 +66,7 @@ export function findCommonerVariants(counts: Counts): Map<string, string> {
   return variants;
 }
 
-/** Corrects a labelled misspelling or an inflected form of one. */
+/** Corrects a labelled misspelling or an inflected form or compound of one. */
 export function correctWord(
   word: string,
   corrections: Map<string, string>,
@@ -66,11 +80,12 @@ export function correctWord(
     const correctStem = corrections.get(stem);
     if (
       correctStem &&
+      isWellFormedWord(correctStem + suffix) &&
       (stem.length >= MIN_UNAMBIGUOUS_STEM_LENGTH ||
         counts.has(correctStem + suffix))
     ) {
       return correctStem + suffix;
     }
   }
-  return word;
+  return applyReplacements(word, MISSPELLED_COMPOUND_PARTS);
 }

@@ -2,9 +2,16 @@ import { isConsonant, NUKTA } from '../../src/engine/text/characters';
 
 const CASE_SUFFIXES = 'ৰ ক ত লৈ লৈকে তকৈ ৰপৰা'.split(' ');
 const CLASSIFIERS =
-  'টো টি খন খনি জন জনী জনা গৰাকী ডাল খিনি বিধ বোৰ বিলাক সমূহ সকল হঁত'.split(
+  'টো টি খন খনি জন জনী জনা গৰাকী ডাল খিনি বিধ বোৰ বিলাক সমূহ সকল হঁত কেইটা কেইখন কেইজন'.split(
     ' ',
   );
+const DERIVATIONAL_SUFFIXES =
+  'ভাৱে কৈ মান যুক্ত হীন বিহীন পূৰ্ণ মূলক ভিত্তিক জনিত কাৰী বাসী ৰূপে স্বৰূপে স্থিত'.split(
+    ' ',
+  );
+/** These follow a vowel: কৰি and কৰা give কৰিবলৈ and কৰাবলৈ. */
+const VERB_SUFFIXES =
+  'ছে ছিল ছোঁ ছিলোঁ ছা লে লোঁ লা ব বা বলৈ বৰ বলগীয়া ওঁতে'.split(' ');
 const MIN_STEM_LENGTH = 2;
 
 function endsWithConsonant(text: string): boolean {
@@ -23,14 +30,16 @@ function addParticles(stem: string): string[] {
   return ['', 'হে', ...particles].map(particle => stem + particle);
 }
 
-/** Lists each sequence of classifier, case and particle that `stem` takes. */
+/** Lists each sequence of suffixes that can follow the last letter of `stem`. */
 function listSuffixes(stem: string): Set<string> {
+  const attach = (suffix: string): string => stem + suffix;
+  const forms = [
+    ...['', ...CLASSIFIERS].map(attach).flatMap(addCaseSuffixes),
+    ...DERIVATIONAL_SUFFIXES.map(attach),
+    ...(endsWithConsonant(stem) ? [] : VERB_SUFFIXES.map(attach)),
+  ];
   return new Set(
-    ['', ...CLASSIFIERS]
-      .map(classifier => stem + classifier)
-      .flatMap(addCaseSuffixes)
-      .flatMap(addParticles)
-      .map(form => form.slice(stem.length)),
+    forms.flatMap(addParticles).map(form => form.slice(stem.length)),
   );
 }
 

@@ -8,7 +8,7 @@ const DICTIONARY_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dict');
 
 /** Skips blank lines and `#` comments. */
 export function parseTable(text: string): string[][] {
-  return normalizeText(text)
+  return text
     .split('\n')
     .map(line => line.trim())
     .filter(line => line !== '' && !line.startsWith('#'))
@@ -34,7 +34,9 @@ export function writeTable(
 
 /** Reads a file of words separated by spaces or line breaks. */
 export function readWordSet(fileName: string): Set<string> {
-  return new Set(readTable(fileName).flatMap(([words]) => words.split(' ')));
+  return new Set(
+    readTable(fileName).flatMap(([words]) => normalizeText(words).split(' ')),
+  );
 }
 
 /**
@@ -51,7 +53,7 @@ export function expandVocabulary(rows: readonly string[][]): Counts {
     }
     for (const stem of stems.split(' ')) {
       for (const ending of endings.split(' ')) {
-        const word = ending === '-' ? stem : stem + ending;
+        const word = normalizeText(ending === '-' ? stem : stem + ending);
         vocabulary.set(
           word,
           Math.max(vocabulary.get(word) ?? 0, Number(frequency)),

@@ -7,7 +7,7 @@ const LEGACY_KHANDA_TA = /ত\u09CD\u200D/g;
 const REDUNDANT_JOINER = /\u200D|(?<!\u09CD)\u200C|\u200C(?![ক-হৰৱ])/g;
 /** A final apostrophe is part of the word only after অ, as in ভিডিঅ'. */
 const QUOTE_MARK = /(?<![\p{L}\p{M}])'|(?<!অ)'(?![\p{L}\p{M}])/gu;
-const PUNCTUATION = /[^\p{L}\p{M}\p{N}\u200C' ]+/u;
+const PUNCTUATION = /[^\p{L}\p{M}\p{Nd}\u200C' ]+/u;
 
 /**
  * Numbers and Latin words stay as tokens, so that the suffix of ১৯৪৭ত is not a
@@ -16,7 +16,10 @@ const PUNCTUATION = /[^\p{L}\p{M}\p{N}\u200C' ]+/u;
 export function splitPhrases(text: string): Phrase[] {
   const cleanText = text
     .replace(LEGACY_KHANDA_TA, 'ৎ')
-    .replace(REDUNDANT_JOINER, '');
+    .replace(REDUNDANT_JOINER, '')
+    // These sequences render like the single character.
+    .replace(/অ\u09BE/g, 'আ')
+    .replace(/\u09BE\u09C7/g, '\u09CB');
   return normalizeText(cleanText)
     .replace(QUOTE_MARK, '"')
     .split(PUNCTUATION)

@@ -7,8 +7,8 @@ import { splitSuffixes } from './suffixes';
 const SINGLE_LETTER = /^\p{L}[\p{M}']*$/u;
 /** The apostrophe marks the inherent vowel or ে, so it follows no other vowel. */
 const MISPLACED_APOSTROPHE = /[^অএক-হৰৱ\u0981\u09BC\u09C7]'/;
-/** No word starts with a reph or with য়, ড় or ঢ়. */
-const INVALID_START = /^(?:ৰ\u09CD|.\u09BC)/;
+/** An initial reph, or a joined য় or ৱ, whose standard forms are য and ব. */
+const NONSTANDARD_CONJUNCT = /^ৰ\u09CD|\u09CD(?:য\u09BC|ৱ)/;
 const MIN_QUOTED_WORD_LENGTH = 3;
 
 /** Detects a closing quote mark before a suffix, as in 'ৰামায়ণ'ৰ. */
@@ -30,7 +30,7 @@ export function isWholeWord(token: string, counts: Counts): boolean {
   return (
     isWellFormedWord(token) &&
     !SINGLE_LETTER.test(token) &&
-    !INVALID_START.test(token) &&
+    !NONSTANDARD_CONJUNCT.test(token) &&
     !MISPLACED_APOSTROPHE.test(token) &&
     !containsClosingQuote(token, counts)
   );
