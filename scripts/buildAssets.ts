@@ -1,3 +1,5 @@
 import { buildKeyboardAssets } from './assets/buildKeyboardAssets';
+import { buildLanguageAssets } from './assets/buildLanguageAssets';
 
 buildKeyboardAssets();
+buildLanguageAssets();

@@ -1,0 +1,61 @@
+package app.kopou.keyboard.core.suggestions
+
+import app.kopou.keyboard.core.platform.AssetReader
+import app.kopou.keyboard.core.platform.readJson
+import app.kopou.keyboard.core.text.getMatchKey
+import kotlinx.serialization.Serializable
+
+/** [displayForms] holds the words that differ from their match key by a capital or a joiner. */
+@Serializable
+class WordListData(val lexicon: LexiconData, val displayForms: List<String>)
+
+/** Words are nodes of the Assamese lexicon. */
+@Serializable
+class NextWords(val nodes: IntArray, val costs: IntArray)
+
+@Serializable
+class ConjunctEntry(val base: String, val conjunct: String, val rank: Int)
+
+/** Costs that each kind of match adds. docs/suggestions.md describes them. */
+@Serializable
+class RankingWeights(
+    val completionCost: Int,
+    val generatedWordCost: Int,
+    val previewWordCost: Int,
+    val previewCompletionCost: Int,
+    val userWordMargin: Int,
+    val userCompletionMargin: Int,
+    val englishWordCost: Int,
+    val englishLetterCost: Int,
+    val englishCompletionCost: Int,
+    val editCost: Int,
+)
+
+/** The bundled dictionary and models. It is immutable. */
+data class LanguageData(
+    val assameseWords: Lexicon,
+    val englishWords: Lexicon,
+    val displayFormsByKey: Map<String, String>,
+    /** Indexed by the node of the previous word. */
+    val wordPairs: Map<Int, NextWords>,
+    /** From the match key of a misspelling to that of its correction. */
+    val corrections: Map<String, String>,
+    val conjuncts: List<ConjunctEntry>,
+    val spellingModel: SpellingModel,
+    val weights: RankingWeights,
+)
+
+fun loadLanguageData(assets: AssetReader): LanguageData {
+    val assamese = assets.readJson<WordListData>("assameseWords.json")
+    val english = assets.readJson<WordListData>("englishWords.json")
+    return LanguageData(
+        assameseWords = Lexicon(assamese.lexicon),
+        englishWords = Lexicon(english.lexicon),
+        displayFormsByKey = (assamese.displayForms + english.displayForms).associateBy(::getMatchKey),
+        wordPairs = assets.readJson("wordPairs.json"),
+        corrections = assets.readJson("misspellings.json"),
+        conjuncts = assets.readJson("conjuncts.json"),
+        spellingModel = SpellingModel(assets.readJson("spellingModel.json")),
+        weights = assets.readJson("rankingWeights.json"),
+    )
+}

@@ -1,0 +1,53 @@
+package app.kopou.keyboard.core.suggestions
+
+import kotlinx.serialization.Serializable
+
+/** One Latin letter and the Assamese text, possibly empty, that it stands for. */
+@Serializable
+class SpellingSymbol(val latin: String, val output: String)
+
+/** The arrays after [symbols] have one element per n-gram, in trie order. */
+@Serializable
+class SpellingModelData(
+    val symbols: List<SpellingSymbol>,
+    /** The character code of a label is an index into [symbols]. */
+    val labels: String,
+    val childCounts: IntArray,
+    val costs: IntArray,
+    val backoffCosts: IntArray,
+    /** The n-gram without its first symbol. */
+    val backoffNodes: IntArray,
+)
+
+private const val BOUNDARY_SYMBOL = 0
+
+/**
+ * A back-off n-gram model of how people spell Assamese in Latin letters. A state is the trie node of the longest
+ * known n-gram that ends the input.
+ */
+class SpellingModel(private val data: SpellingModelData) {
+    private val trie = Trie(data.labels, data.childCounts)
+    private val symbolsByLetter: Map<String, List<Int>> = data.symbols.indices.groupBy { data.symbols[it].latin }
+    val startState: Int = trie.findChild(ROOT_NODE, BOUNDARY_SYMBOL)
+
+    fun getSymbols(letter: Char): List<Int> = symbolsByLetter[letter.toString()].orEmpty()
+
+    fun getOutput(symbol: Int): String = data.symbols[symbol].output
+
+    fun getCost(state: Int, symbol: Int): Int {
+        val node = trie.findChild(state, symbol)
+        return if (node == NO_NODE) {
+            data.backoffCosts[state] + getCost(data.backoffNodes[state], symbol)
+        } else {
+            data.costs[node]
+        }
+    }
+
+    /** Returns the cost of ending the word in [state]. */
+    fun getEndCost(state: Int): Int = getCost(state, BOUNDARY_SYMBOL)
+
+    fun getNextState(state: Int, symbol: Int): Int {
+        val node = trie.findChild(state, symbol)
+        return if (node == NO_NODE) getNextState(data.backoffNodes[state], symbol) else node
+    }
+}

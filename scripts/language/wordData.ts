@@ -1,0 +1,64 @@
+import type {
+  WordListData,
+  WordPairData,
+} from '../../src/engine/suggestions/LanguageData';
+import { buildLexiconData } from '../../src/engine/suggestions/Lexicon';
+import { Trie } from '../../src/engine/suggestions/Trie';
+import { getMatchKey } from '../../src/engine/text/normalization';
+import type { Counts } from '../dictionary/counts';
+import { convertToCost } from './cost';
+
+/** Below 1, because the spelling model also favours common letter sequences. */
+const FREQUENCY_EXPONENT = 0.8;
+const PAIR_DISCOUNT = 2;
+/** Multiplies the probability of a word after a word that it has followed. */
+const CONTEXT_WEIGHT = 1;
+/** Bounds the index that the keyboard builds after each word. */
+const MAX_NEXT_WORD_COUNT = 200;
+
+function getWordCost(probability: number): number {
+  return Math.max(1, convertToCost(probability ** FREQUENCY_EXPONENT));
+}
+
+function getTotalFrequency(frequencies: Counts): number {
+  return [...frequencies.values()].reduce((sum, frequency) => sum + frequency);
+}
+
+export function buildWordListData(frequencies: Counts): WordListData {
+  const totalFrequency = getTotalFrequency(frequencies);
+  const costsByKey = new Map<string, number>();
+  const displayForms: string[] = [];
+  for (const [word, frequency] of frequencies) {
+    const key = getMatchKey(word);
+    costsByKey.set(key, getWordCost(frequency / totalFrequency));
+    if (key !== word) {
+      displayForms.push(word);
+    }
+  }
+  return { lexicon: buildLexiconData(costsByKey), displayForms };
+}
+
+/** `pairRows` holds previous word, next word and count, highest count first. */
+export function buildWordPairData(
+  pairRows: string[][],
+  frequencies: Counts,
+  { lexicon }: WordListData,
+): WordPairData {
+  const trie = new Trie(lexicon.labels, lexicon.childCounts);
+  const totalFrequency = getTotalFrequency(frequencies);
+  const data: WordPairData = {};
+  for (const [previousWord, nextWord, count] of pairRows) {
+    const previousNode = trie.findNode(getMatchKey(previousWord));
+    const { nodes, costs } = (data[previousNode] ??= { nodes: [], costs: [] });
+    if (nodes.length < MAX_NEXT_WORD_COUNT) {
+      const pairProbability =
+        (Number(count) - PAIR_DISCOUNT) / frequencies.get(previousWord)!;
+      const wordProbability = frequencies.get(nextWord)! / totalFrequency;
+      nodes.push(trie.findNode(getMatchKey(nextWord)));
+      costs.push(
+        getWordCost(CONTEXT_WEIGHT * pairProbability + wordProbability),
+      );
+    }
+  }
+  return data;
+}

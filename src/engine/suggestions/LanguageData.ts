@@ -1,0 +1,78 @@
+import { getMatchKey } from '../text/normalization';
+import type { AssetReader } from '../types';
+import { Lexicon, type LexiconData } from './Lexicon';
+import { SpellingModel } from './SpellingModel';
+
+export interface WordListData {
+  lexicon: LexiconData;
+  /** The words that differ from their match key by a capital or a joiner. */
+  displayForms: string[];
+}
+
+/** Words are nodes of the Assamese lexicon. */
+export interface NextWords {
+  nodes: number[];
+  costs: number[];
+}
+
+/** Indexed by the node of the previous word. */
+export type WordPairData = Partial<Record<number, NextWords>>;
+
+export interface ConjunctEntry {
+  base: string;
+  conjunct: string;
+  rank: number;
+}
+
+/** Costs that each kind of match adds. docs/suggestions.md describes them. */
+export interface RankingWeights {
+  completionCost: number;
+  generatedWordCost: number;
+  previewWordCost: number;
+  previewCompletionCost: number;
+  userWordMargin: number;
+  userCompletionMargin: number;
+  englishWordCost: number;
+  englishLetterCost: number;
+  englishCompletionCost: number;
+  editCost: number;
+}
+
+/** The bundled dictionary and models. It is immutable. */
+export interface LanguageData {
+  assameseWords: Lexicon;
+  englishWords: Lexicon;
+  displayFormsByKey: ReadonlyMap<string, string>;
+  wordPairs: WordPairData;
+  /** From the match key of a misspelling to that of its correction. */
+  corrections: ReadonlyMap<string, string>;
+  conjuncts: readonly ConjunctEntry[];
+  spellingModel: SpellingModel;
+  weights: RankingWeights;
+}
+
+export async function loadLanguageData(
+  assets: AssetReader,
+): Promise<LanguageData> {
+  async function readJson<T>(fileName: string): Promise<T> {
+    return JSON.parse(await assets.readText(fileName));
+  }
+  const assamese = await readJson<WordListData>('assameseWords.json');
+  const english = await readJson<WordListData>('englishWords.json');
+  const corrections = await readJson<Record<string, string>>(
+    'misspellings.json',
+  );
+  const displayForms = [...assamese.displayForms, ...english.displayForms];
+  return {
+    assameseWords: new Lexicon(assamese.lexicon),
+    englishWords: new Lexicon(english.lexicon),
+    displayFormsByKey: new Map(
+      displayForms.map(word => [getMatchKey(word), word]),
+    ),
+    wordPairs: await readJson('wordPairs.json'),
+    corrections: new Map(Object.entries(corrections)),
+    conjuncts: await readJson('conjuncts.json'),
+    spellingModel: new SpellingModel(await readJson('spellingModel.json')),
+    weights: await readJson('rankingWeights.json'),
+  };
+}

@@ -1,0 +1,67 @@
+import { NO_NODE, ROOT_NODE, Trie } from './Trie';
+
+/** One Latin letter and the Assamese text, possibly empty, that it stands for. */
+export interface SpellingSymbol {
+  latin: string;
+  output: string;
+}
+
+/** The arrays after `symbols` have one element per n-gram, in trie order. */
+export interface SpellingModelData {
+  symbols: SpellingSymbol[];
+  /** The character code of a label is an index into `symbols`. */
+  labels: string;
+  childCounts: number[];
+  costs: number[];
+  backoffCosts: number[];
+  /** The n-gram without its first symbol. */
+  backoffNodes: number[];
+}
+
+const BOUNDARY_SYMBOL = 0;
+
+/**
+ * A back-off n-gram model of how people spell Assamese in Latin letters. A
+ * state is the trie node of the longest known n-gram that ends the input.
+ */
+export class SpellingModel {
+  readonly startState: number;
+  private readonly trie: Trie;
+  private readonly symbolsByLetter = new Map<string, number[]>();
+
+  constructor(private readonly data: SpellingModelData) {
+    this.trie = new Trie(data.labels, data.childCounts);
+    this.startState = this.trie.findChild(ROOT_NODE, BOUNDARY_SYMBOL);
+    data.symbols.forEach(({ latin }, symbol) => {
+      this.symbolsByLetter.set(latin, [...this.getSymbols(latin), symbol]);
+    });
+  }
+
+  getSymbols(letter: string): readonly number[] {
+    return this.symbolsByLetter.get(letter) ?? [];
+  }
+
+  getOutput(symbol: number): string {
+    return this.data.symbols[symbol].output;
+  }
+
+  getCost(state: number, symbol: number): number {
+    const node = this.trie.findChild(state, symbol);
+    return node === NO_NODE
+      ? this.data.backoffCosts[state] +
+          this.getCost(this.data.backoffNodes[state], symbol)
+      : this.data.costs[node];
+  }
+
+  /** Returns the cost of ending the word in `state`. */
+  getEndCost(state: number): number {
+    return this.getCost(state, BOUNDARY_SYMBOL);
+  }
+
+  getNextState(state: number, symbol: number): number {
+    const node = this.trie.findChild(state, symbol);
+    return node === NO_NODE
+      ? this.getNextState(this.data.backoffNodes[state], symbol)
+      : node;
+  }
+}
