@@ -15,3 +15,14 @@ export interface HiddenWord {
   word: string;
   hiddenAt: string;
 }
+
+/** The fields of a user word that the user enters. */
+export type WordDraft = Pick<UserWord, 'word' | 'script' | 'latin'>;
+
+/** A user word outside the store, which alone assigns ids. */
+export type WordRecord = Omit<UserWord, 'id'>;
+
+export interface WordLists {
+  words: readonly UserWord[];
+  hidden: readonly HiddenWord[];
+}
