@@ -5,7 +5,7 @@ import { addCount, type Counts } from '../dictionary/counts';
  * An n-gram is a list of tokens separated by spaces. A token is this word
  * boundary, or a Latin letter followed by its Assamese output.
  */
-export const BOUNDARY_TOKEN = '#';
+export const BOUNDARY_TOKEN = '|';
 
 /** By n-gram length. Longer n-grams are not counted. */
 const MIN_NGRAM_COUNTS = [1, 1, 1, 2, 2];
