@@ -33,51 +33,55 @@ internal enum class SelectionMatch {
 
 /** Predicts the selection after each edit, so that a report can be attributed to the keyboard. */
 internal class SelectionTracker {
-    private val pendingSelections = ArrayDeque<EditorSelection>()
-    private var expectedSelection: EditorSelection = UNKNOWN_SELECTION
-    private var lastReportedSelection: EditorSelection? = null
+    private var currentSelection: EditorSelection = UNKNOWN_SELECTION
+    private val pendingReports = ArrayDeque<EditorSelection>()
+    private var expectedReport: EditorSelection = UNKNOWN_SELECTION
+    private var lastReport: EditorSelection? = null
 
     /** The lower bound of the selection, or null when it is unknown. */
-    var cursorOffset: Int? = null
-        private set
+    val cursorOffset: Int? get() = minOf(currentSelection.start, currentSelection.end).takeIf { it >= 0 }
 
-    /** An initial selection can be stale, so a report that repeats it still matches nothing. */
-    fun startInput(initialSelection: EditorSelection) {
-        resetSelection(initialSelection)
-        lastReportedSelection = null
+    /** For a selection that no report has confirmed. Reports of earlier edits can still arrive, so the queue stays. */
+    fun assumeSelection(selection: EditorSelection) {
+        currentSelection = selection
+        expectedReport = selection
+        lastReport = null
     }
 
-    fun resetSelection(selection: EditorSelection) {
-        pendingSelections.clear()
-        expectedSelection = selection
-        cursorOffset = minOf(selection.start, selection.end).takeIf { it >= 0 }
+    /** For a report that no prediction explains. */
+    fun adoptReport(reported: EditorSelection) {
+        pendingReports.clear()
+        currentSelection = reported
+        expectedReport = reported
     }
 
+    /** Collapses the selection at [distance] from its lower bound. */
     fun shiftCursor(distance: Int) {
-        cursorOffset = cursorOffset?.plus(distance)?.takeIf { it >= 0 }
+        val offset = cursorOffset?.plus(distance) ?: return
+        currentSelection = EditorSelection(offset, offset)
     }
 
     /** Records the report that the current batch edit will cause. An unchanged selection causes none. */
     fun expectReport(composingLength: Int) {
         val offset = cursorOffset ?: return
-        val selection = when (composingLength) {
-            0 -> EditorSelection(offset, offset)
+        val report = when (composingLength) {
+            0 -> EditorSelection(currentSelection.start, currentSelection.end)
             else -> EditorSelection(offset, offset, offset - composingLength, offset)
         }
-        if (selection == expectedSelection) return
-        expectedSelection = selection
-        pendingSelections.add(selection)
-        if (pendingSelections.size > MAX_PENDING_COUNT) pendingSelections.removeAt(0)
+        if (report == expectedReport) return
+        expectedReport = report
+        pendingReports.add(report)
+        if (pendingReports.size > MAX_PENDING_COUNT) pendingReports.removeAt(0)
     }
 
-    /** Removes [reported] and every earlier selection from the queue, since editors merge reports. */
+    /** Removes [reported] and every earlier prediction from the queue, since editors merge reports. */
     fun consumeReport(reported: EditorSelection): SelectionMatch {
-        val index = pendingSelections.indexOf(reported)
-        val isRepeated = reported == lastReportedSelection
-        lastReportedSelection = reported
-        repeat(index + 1) { pendingSelections.removeAt(0) }
+        val index = pendingReports.indexOf(reported)
+        val isRepeated = reported == lastReport
+        lastReport = reported
+        repeat(index + 1) { pendingReports.removeAt(0) }
         return when {
-            reported == expectedSelection && (index >= 0 || isRepeated) -> SelectionMatch.LATEST
+            reported == expectedReport && (index >= 0 || isRepeated) -> SelectionMatch.LATEST
             index == 0 -> SelectionMatch.OLDEST_PENDING
             index > 0 -> SelectionMatch.OTHER_PENDING
             else -> SelectionMatch.NONE

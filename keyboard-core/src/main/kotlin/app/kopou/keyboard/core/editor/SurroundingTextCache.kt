@@ -42,11 +42,12 @@ internal class SurroundingTextCache(private val getConnection: () -> EditorConne
         cachedHasSelection = false
     }
 
-    /** Reads again when the cache is nearly exhausted and the field may hold more text before it. */
+    /** A short cache must reach the start of the field. Otherwise it is incomplete, or [cursorOffset] is stale. */
+    fun agreesWithOffset(cursorOffset: Int?): Boolean =
+        textBefore.length >= MIN_CACHED_LENGTH || textBefore.length == cursorOffset
+
     fun refillTextBefore(cursorOffset: Int?) {
-        if (textBefore.length < MIN_CACHED_LENGTH && textBefore.length != cursorOffset) {
-            cachedTextBefore = readTextBefore() ?: textBefore
-        }
+        if (!agreesWithOffset(cursorOffset)) cachedTextBefore = readTextBefore() ?: textBefore
     }
 
     /** Compares the last [length] cached units with the editor's. Returns null when the editor returns no text. */
@@ -64,7 +65,9 @@ internal class SurroundingTextCache(private val getConnection: () -> EditorConne
         return expectedText.takeLast(missingLength ?: 0)
     }
 
-    private fun readTextBefore(): String? = getConnection()?.getTextBeforeCursor(BEFORE_CURSOR_LENGTH)
+    /** A web editor returns a typed space as U+00A0 while it ends the text. */
+    private fun readTextBefore(): String? =
+        getConnection()?.getTextBeforeCursor(BEFORE_CURSOR_LENGTH)?.replace('\u00A0', ' ')
 
     private fun readTextAfter(): String? = getConnection()?.getTextAfterCursor(AFTER_CURSOR_LENGTH)
 

@@ -32,14 +32,14 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
         usesComposingSpan = !requiresKeyEvents
         isKnownToReportLate = false
         invalidateState()
-        selection.startInput(initialSelection)
+        selection.assumeSelection(initialSelection)
     }
 
     /** Discards the cached text and selection, for an event whose effect on the field is unknown. */
     fun invalidateState() {
         composingText = ""
         cache.invalidate()
-        selection.resetSelection(UNKNOWN_SELECTION)
+        selection.assumeSelection(UNKNOWN_SELECTION)
     }
 
     /** Does not run [edit] when there is no connection. */
@@ -119,7 +119,7 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
         val text = if (isForward) textAfterCursor else textBeforeCursor
         if (text.isEmpty() && !requiresKeyEvents && !hasSelection) return
         val distance = if (isForward) getFirstClusterLength(text) else -getLastClusterLength(text)
-        val offset = selection.cursorOffset?.plus(distance)?.takeIf { it >= 0 }
+        val offset = selection.cursorOffset?.takeIf(cache::agreesWithOffset)?.plus(distance)?.takeIf { it >= 0 }
         if (offset == null || text == UNKNOWN_TEXT || requiresKeyEvents || hasSelection) {
             sendKey(if (isForward) KEYCODE_DPAD_RIGHT else KEYCODE_DPAD_LEFT)
         } else {
@@ -149,10 +149,10 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
             SelectionMatch.NONE -> isCursorAfterOwnText(reported)
         }
         if (!isOwnEdit) {
-            selection.resetSelection(reported)
+            selection.adoptReport(reported)
             cache.invalidate(reported.isRange)
         } else if (match == SelectionMatch.NONE) {
-            selection.resetSelection(reported)
+            selection.adoptReport(reported)
             if (composingSpanLength > 0 && !reported.hasComposingSpan) disableComposingSpan()
         }
         return !isOwnEdit

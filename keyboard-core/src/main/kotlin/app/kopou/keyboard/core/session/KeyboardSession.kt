@@ -67,6 +67,7 @@ class KeyboardSession(
 
     /** For onStartInput. A restart keeps the mode, unless the field has become one of another kind. */
     fun startInput(field: FieldInfo, isRestart: Boolean = false) {
+        if (isRestart) commitComposition()
         val newPolicy = FieldPolicy(field)
         if (!isRestart || newPolicy.kind != policy.kind || newPolicy.startsInEnglish != policy.startsInEnglish) {
             toggledMode = null
