@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingRoot } from './components/KeyboardAvoidingRoot';
 import { AppProviders } from './context/AppProviders';
+import { KeyboardStatusProvider } from './context/KeyboardStatusContext';
 import type { AppServices } from './native/services';
 import { RootDrawer } from './navigation/RootDrawer';
 
@@ -14,7 +15,9 @@ export function App({ services }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <AppProviders services={services}>
         <KeyboardAvoidingRoot>
-          <RootDrawer />
+          <KeyboardStatusProvider>
+            <RootDrawer />
+          </KeyboardStatusProvider>
         </KeyboardAvoidingRoot>
       </AppProviders>
     </GestureHandlerRootView>

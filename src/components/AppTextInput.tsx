@@ -30,8 +30,6 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: 0,
     paddingVertical: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: ASSAMESE_FONT_FAMILY,
     fontSize: TEXT_VARIANTS.input.fontSize,

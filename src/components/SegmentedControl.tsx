@@ -15,7 +15,7 @@ interface SegmentedControlProps<T> {
   label: string;
   options: readonly SegmentOption<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   /** `tab` switches between views; `radio` chooses a value. */
   role?: 'radio' | 'tab';
   style?: StyleProp<ViewStyle>;

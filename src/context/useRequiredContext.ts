@@ -3,7 +3,7 @@ import { useContext, type Context } from 'react';
 export function useRequiredContext<T>(context: Context<T | null>): T {
   const value = useContext(context);
   if (value === null) {
-    throw new Error('Context value is null: render inside <AppProviders>.');
+    throw new Error('Context value is null: its provider is not mounted.');
   }
   return value;
 }

@@ -24,8 +24,8 @@ const LIGHT_PALETTE = {
   toast: '#111827',
   toastText: '#F1F5F9',
   toastAction: '#93C5FD',
-  thumbnail: '#E3E8F0',
-  thumbnailKey: '#FFFFFF',
+  keyboard: '#E3E8F0',
+  keyboardKey: '#FFFFFF',
   scrim: '#00000073',
 };
 
@@ -56,8 +56,8 @@ const DARK_PALETTE: Palette = {
   toast: '#E2E8F0',
   toastText: '#111827',
   toastAction: '#1E40AF',
-  thumbnail: '#111827',
-  thumbnailKey: '#334155',
+  keyboard: '#111827',
+  keyboardKey: '#334155',
   scrim: '#000000A6',
 };
 

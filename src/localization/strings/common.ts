@@ -5,6 +5,7 @@ export const commonStrings = defineStrings({
     close: 'Close',
     clearSearch: 'Clear search',
     loading: 'Loading…',
+    openSetup: 'Open Setup',
     tryAgain: 'Try again',
     settingNotSaved:
       'Could not save the change. Free some space and try again.',
@@ -30,6 +31,7 @@ export const commonStrings = defineStrings({
     close: 'বন্ধ কৰক',
     clearSearch: 'সন্ধান মচক',
     loading: "ল'ড হৈ আছে…",
+    openSetup: 'ছেটআপ খোলক',
     tryAgain: 'পুনৰ চেষ্টা কৰক',
     settingNotSaved:
       "সলনিটো সাঁচিব পৰা নগ'ল। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।",

@@ -1,11 +1,28 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { TypingAssetsLoader } from '../../components/keyboard/TypingAssetsLoader';
 import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
+import { useKeyboardStatus } from '../../context/KeyboardStatusContext';
+import { PracticeView } from './PracticeView';
+import { SystemKeyboardView } from './SystemKeyboardView';
 
 export function TryItScreen(): ReactElement {
+  const { statuses, defaultLayout } = useKeyboardStatus();
+  // A field that was typed in stays when the keyboard changes, so its text is not lost.
+  const [isFieldInUse, setIsFieldInUse] = useState(false);
+  if (!statuses) {
+    return <LoadingState />;
+  }
+  if (defaultLayout || isFieldInUse) {
+    return (
+      <SystemKeyboardView
+        onEdit={() => setIsFieldInUse(true)}
+        onStartPractice={() => setIsFieldInUse(false)}
+      />
+    );
+  }
   return (
-    <Screen>
-      <LoadingState />
-    </Screen>
+    <TypingAssetsLoader>
+      {assets => <PracticeView assets={assets} />}
+    </TypingAssetsLoader>
   );
 }

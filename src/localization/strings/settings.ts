@@ -1,0 +1,56 @@
+import { defineStrings } from '../defineStrings';
+
+export const settingsStrings = defineStrings({
+  en: {
+    sections: {
+      typing: 'Typing',
+      appearance: 'Appearance',
+      feedback: 'Key press',
+      language: 'Language',
+    },
+    titles: {
+      defaultMode: 'Default mode on open',
+      suggestions: 'Suggestions',
+      autoCorrectAs: 'Space picks the best word',
+      autoCapEn: 'Auto-capitalise English',
+      height: 'Keyboard height',
+      digitScript: 'Digits in As mode',
+      theme: 'Theme',
+      keySound: 'Key sound',
+      vibrate: 'Vibration',
+      language: 'App language',
+    },
+    suggestionsHint: 'Words and conjuncts',
+    autoCorrectHint: 'On Phonetic, “bhal” becomes ভাল',
+    autoCorrectUnavailableHint: 'Turn on Suggestions to use this',
+    themeOptions: { system: 'System', light: 'Light', dark: 'Dark' },
+    languageOptions: { system: 'System', en: 'English', as: 'অসমীয়া' },
+    previewPlaceholder: 'Try the keys',
+  },
+  as: {
+    sections: {
+      typing: 'লিখন',
+      appearance: 'ৰূপ',
+      feedback: 'বুটাম টিপিলে',
+      language: 'ভাষা',
+    },
+    titles: {
+      defaultMode: "খোলাৰ সময়ত ম'ড",
+      suggestions: 'পৰামৰ্শ',
+      autoCorrectAs: 'স্পেচে উপযুক্ত শব্দ বাছে',
+      autoCapEn: 'ইংৰাজীত নিজে বৰফলা',
+      height: "কীব'ৰ্ডৰ উচ্চতা",
+      digitScript: "As ম'ডত সংখ্যা",
+      theme: 'থীম',
+      keySound: 'বুটামৰ শব্দ',
+      vibrate: 'কম্পন',
+      language: 'এপৰ ভাষা',
+    },
+    suggestionsHint: 'শব্দ আৰু যুক্তাক্ষৰ',
+    autoCorrectHint: 'ধ্বনিভিত্তিকত “bhal” লিখিলে ভাল হয়',
+    autoCorrectUnavailableHint: 'ইয়াৰ বাবে পৰামৰ্শ অন কৰক',
+    themeOptions: { system: 'ফোনৰ দৰে', light: 'পোহৰ', dark: 'আন্ধাৰ' },
+    languageOptions: { system: 'ফোনৰ দৰে', en: 'English', as: 'অসমীয়া' },
+    previewPlaceholder: 'বুটাম টিপি চাওক',
+  },
+});
