@@ -67,6 +67,16 @@ export class SimulatedKeyboardSetup implements KeyboardSetupService {
     this.updateState({ defaultLayout });
   }
 
+  /** The globe key. After the last enabled layout, it opens the picker. */
+  switchToNextLayout = (): void => {
+    const { enabledLayouts, defaultLayout } = this.state;
+    const index = enabledLayouts.findIndex(layout => layout === defaultLayout);
+    const nextLayout = enabledLayouts.at(index + 1);
+    this.updateState(
+      nextLayout ? { defaultLayout: nextLayout } : { openDialog: 'picker' },
+    );
+  };
+
   closeDialog(): void {
     this.updateState({ openDialog: undefined });
     this.focusListeners.notify();

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, View, type LayoutChangeEvent } from 'react-native';
 import { version } from '../package.json';
 import { App } from '../src/App';
+import { AppProviders } from '../src/context/AppProviders';
 import type { AppServices } from '../src/native/services';
 import { browserBackupFileService } from './browserBackupFileService';
 import { browserStore } from './browserStore';
+import { DockedKeyboard } from './DockedKeyboard';
 import { SimulatedKeyboardSetup } from './SimulatedKeyboardSetup';
 import { SystemDialogs } from './SystemDialogs';
 
@@ -23,6 +25,13 @@ function renderRoot(elementId: string, content: ReactElement): void {
   });
 }
 
+function reserveKeyboardHeight({ nativeEvent }: LayoutChangeEvent): void {
+  document.body.style.setProperty(
+    '--keyboard-height',
+    `${nativeEvent.layout.height}px`,
+  );
+}
+
 const keyboardSetup = new SimulatedKeyboardSetup();
 
 const services: AppServices = {
@@ -39,4 +48,12 @@ const services: AppServices = {
 };
 
 renderRoot('app', <App services={services} />);
-renderRoot('system', <SystemDialogs keyboardSetup={keyboardSetup} />);
+renderRoot(
+  'system',
+  <AppProviders services={services}>
+    <View onLayout={reserveKeyboardHeight}>
+      <DockedKeyboard keyboardSetup={keyboardSetup} />
+    </View>
+    <SystemDialogs keyboardSetup={keyboardSetup} />
+  </AppProviders>,
+);

@@ -30,6 +30,16 @@ body {
   transform: translateZ(0);
 }
 
+/* Android draws no focus ring on a field, and selects no key label. */
+#app :is(input, textarea),
+[aria-modal] input {
+  outline: none;
+}
+
+[data-testid='keyboard'] {
+  user-select: none;
+}
+
 #app {
   display: flex;
   height: 100%;
@@ -86,4 +96,20 @@ body {
   background: none;
   color: LinkText;
   font: inherit;
+}
+
+.field-copy {
+  position: fixed;
+  z-index: 10000;
+  box-sizing: border-box;
+  overflow: hidden;
+  overflow-wrap: break-word;
+  color: transparent;
+  white-space: pre-wrap;
+  pointer-events: none;
+}
+
+.field-copy.input {
+  align-content: center;
+  white-space: pre;
 }
