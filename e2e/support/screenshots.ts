@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { updateSettings } from './app';
 
 const OUTPUT_DIRECTORY = 'screenshots/app';
@@ -20,24 +20,28 @@ async function waitForLayout(page: Page): Promise<void> {
 }
 
 /**
- * Saves the current state as `<name>-<viewport>-<scheme>-<language>.png` for
+ * Saves the current state as `<name>-<viewport>-<theme>-<language>.png` for
  * every combination, and leaves the page as a light English phone.
+ * `scrollTarget` is centred in each picture.
  */
 export async function captureScreenshots(
   page: Page,
   name: string,
+  scrollTarget?: Locator,
 ): Promise<void> {
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
-    for (const colorScheme of ['dark', 'light'] as const) {
+    for (const theme of ['dark', 'light'] as const) {
       for (const language of ['as', 'en']) {
-        const variant = `${viewportName}-${colorScheme}-${language}`;
+        const variant = `${viewportName}-${theme}-${language}`;
         if (!VARIANT_FILTER.test(variant)) {
           continue;
         }
         await page.setViewportSize(viewport);
-        await page.emulateMedia({ colorScheme });
-        await updateSettings(page, { language });
+        await updateSettings(page, { theme, language });
         await waitForLayout(page);
+        await scrollTarget?.evaluate(element =>
+          element.scrollIntoView({ block: 'center' }),
+        );
         await page.screenshot({
           path: `${OUTPUT_DIRECTORY}/${name}-${variant}.png`,
           animations: 'disabled',
@@ -46,6 +50,5 @@ export async function captureScreenshots(
     }
   }
   await page.setViewportSize(VIEWPORTS.phone);
-  await page.emulateMedia({ colorScheme: 'light' });
-  await updateSettings(page, { language: 'en' });
+  await updateSettings(page, { theme: 'light', language: 'en' });
 }
