@@ -26,6 +26,7 @@ test.each([
     JSON.stringify(version1, null, '\t').replaceAll('\n', '\r\n'),
   ],
   ['reordered keys', JSON.stringify({ hidden, words, ...version1 })],
+  ['numbers as text', CLEAN_TEXT.replace(/":(\d+)/g, '":"$1"')],
   ['extra keys', CLEAN_TEXT.replaceAll('{', '{"id":9,')],
 ])('a file with %s reads as the clean file', (_, text) => {
   expect(parseBackup(text)).toEqual(parseBackup(CLEAN_TEXT));
@@ -64,6 +65,7 @@ test.each([
   ['createdAt', '2026-02-30T00:00:00Z', exportedAt],
   ['createdAt', '2026-03-01', '2026-03-01T00:00:00.000Z'],
   ['lastUsedAt', '2026-03-01T05:30:00+05:30', '2026-03-01T00:00:00.000Z'],
+  ['lastUsedAt', '2026/03/01 05:30:00+0530', '2026-03-01T00:00:00.000Z'],
   ['lastUsedAt', '01/02/2026', null],
   ['latin', 'two words', null],
   ['script', 'Assamese', 'as'],

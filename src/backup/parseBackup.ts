@@ -27,8 +27,11 @@ export type BackupParseResult =
   | { status: 'parsed'; backup: Backup }
   | { status: BackupParseError };
 
+/** Accepts year-first dates only, because 01/02/2026 is ambiguous. */
 const timestampSchema = z
-  .union([z.iso.datetime({ offset: true, local: true }), z.iso.date()])
+  .string()
+  .transform(normalizeDateSeparators)
+  .pipe(z.union([z.iso.datetime({ offset: true, local: true }), z.iso.date()]))
   .pipe(z.coerce.date())
   .transform(date => date.toISOString())
   .nullable()
@@ -56,7 +59,9 @@ const wordEntrySchema = z.object({
 });
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
-const versionSchema = z.object({ version: z.literal(BACKUP_VERSION) });
+const versionSchema = z.object({
+  version: z.literal([BACKUP_VERSION, String(BACKUP_VERSION)]),
+});
 const contentSchema = z.object({
   exportedAt: timestampSchema,
   words: z.array(z.unknown()),
@@ -113,4 +118,13 @@ function parseWordEntry(
   return validateWord(fields.word, script) === null
     ? { ...fields, script, createdAt }
     : null;
+}
+
+/** Rewrites "2026/03/01 05:30:00+0530" as "2026-03-01T05:30:00+05:30". */
+function normalizeDateSeparators(text: string): string {
+  return text
+    .trim()
+    .replaceAll('/', '-')
+    .replace(' ', 'T')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
 }
