@@ -1,0 +1,159 @@
+import { defineStrings } from '../defineStrings';
+import { formatDate } from '../formatting';
+import { formatAssameseCount, formatEnglishCount } from './words';
+
+function formatEnglishWords(count: number): string {
+  return formatEnglishCount(count, 'word');
+}
+
+function formatAssameseWords(count: number): string {
+  return formatAssameseCount(count, 'শব্দ');
+}
+
+export const exportStrings = defineStrings({
+  en: {
+    title: (count: number): string =>
+      count === 0 ? 'Back up' : `Back up ${formatEnglishWords(count)}`,
+    lastExport: (timestamp: string) =>
+      `Last export: ${formatDate(timestamp, 'en')}`,
+    neverExported: 'Not exported yet',
+    export: 'Export',
+    saveToFile: 'Save to a file',
+    nothingToExport: 'You have no words to back up yet.',
+    openWords: 'Add words',
+    exported: 'Backup exported',
+    uninstallWarning:
+      'Uninstalling Kopou removes your words. Keep a backup somewhere other than this phone.',
+    errorTitle: 'Could not export',
+    errors: {
+      writeFailed: 'Free some space and try again.',
+      tooLarge:
+        'The backup would be over 2 MB. Restore some hidden words and try again.',
+    },
+    unreadable: 'Import a backup to get them back.',
+  },
+  as: {
+    title: count =>
+      count === 0 ? 'বেকআপ লওক' : `${formatAssameseWords(count)}ৰ বেকআপ লওক`,
+    lastExport: timestamp => `শেষ ৰপ্তানি: ${formatDate(timestamp, 'as')}`,
+    neverExported: 'এতিয়ালৈকে ৰপ্তানি কৰা নাই',
+    export: 'ৰপ্তানি কৰক',
+    saveToFile: 'ফাইলত সাঁচক',
+    nothingToExport: "বেকআপ ল'বলৈ এতিয়াও কোনো শব্দ নাই।",
+    openWords: 'শব্দ যোগ কৰক',
+    exported: "বেকআপ ৰপ্তানি কৰা হ'ল",
+    uninstallWarning:
+      'কপৌ আনইনষ্টল কৰিলে আপোনাৰ শব্দবোৰ মচ খাব। এই ফোনৰ বাহিৰত এটা বেকআপ ৰাখক।',
+    errorTitle: "ৰপ্তানি কৰিব পৰা নগ'ল",
+    errors: {
+      writeFailed: 'অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।',
+      tooLarge:
+        "বেকআপটো ২ MB-তকৈ ডাঙৰ হ'ব। কিছুমান লুকুওৱা শব্দ ঘূৰাই আনি পুনৰ চেষ্টা কৰক।",
+    },
+    unreadable: 'সেইবোৰ ঘূৰাই পাবলৈ এটা বেকআপ আমদানি কৰক।',
+  },
+});
+
+export const importStrings = defineStrings({
+  en: {
+    title: 'Restore',
+    subtitle: 'You see a preview before anything changes.',
+    import: 'Import',
+    notBackupFile: 'Not a word backup file',
+    rejections: {
+      tooLarge: 'The file is over 2 MB.',
+      notText: 'The file is not UTF-8 text.',
+      brokenJson: 'The file is damaged, or is not JSON text in UTF-8.',
+      wrongFormat: 'The file holds another kind of data.',
+      wrongVersion: 'This version of Kopou cannot read the file’s version.',
+      invalidLists: 'The file’s word list is missing or damaged.',
+    },
+    readFailedTitle: 'Could not open the file',
+    readFailed: 'Download it to this phone and try again.',
+    writeFailedTitle: 'Could not import',
+    writeFailed: 'Your words have not changed. Free some space and try again.',
+    importedTitles: { merge: 'Backup merged', replace: 'Words replaced' },
+    addedWords: (count: number): string =>
+      count === 0
+        ? 'No new words were added.'
+        : `Added ${formatEnglishWords(count)}.`,
+    viewWords: 'View words',
+    undone: 'Your previous words are back',
+  },
+  as: {
+    title: 'পুনৰুদ্ধাৰ',
+    subtitle: "সলনি হোৱাৰ আগতে চাই ল'ব পাৰিব।",
+    import: 'আমদানি কৰক',
+    notBackupFile: 'এইটো শব্দৰ বেকআপ ফাইল নহয়',
+    rejections: {
+      tooLarge: 'ফাইলটো ২ MB-তকৈ ডাঙৰ।',
+      notText: 'ফাইলটো UTF-8 পাঠ নহয়।',
+      brokenJson: 'ফাইলটো নষ্ট হৈছে, বা UTF-8 JSON পাঠ নহয়।',
+      wrongFormat: 'ফাইলটোত অন্য ধৰণৰ তথ্য আছে।',
+      wrongVersion: 'কপৌৰ এই সংস্কৰণে ফাইলটোৰ সংস্কৰণ পঢ়িব নোৱাৰে।',
+      invalidLists: 'ফাইলটোত শব্দৰ তালিকা নাই, বা নষ্ট হৈছে।',
+    },
+    readFailedTitle: "ফাইলটো খুলিব পৰা নগ'ল",
+    readFailed: "ফাইলটো এই ফোনলৈ ডাউনল'ড কৰি পুনৰ চেষ্টা কৰক।",
+    writeFailedTitle: "আমদানি কৰিব পৰা নগ'ল",
+    writeFailed:
+      'আপোনাৰ শব্দবোৰ সলনি হোৱা নাই। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।',
+    importedTitles: { merge: "বেকআপ মিলোৱা হ'ল", replace: "শব্দবোৰ সলোৱা হ'ল" },
+    addedWords: count =>
+      count === 0
+        ? "কোনো নতুন শব্দ যোগ নহ'ল।"
+        : `${formatAssameseWords(count)} যোগ হ'ল।`,
+    viewWords: 'শব্দ চাওক',
+    undone: 'আপোনাৰ আগৰ শব্দবোৰ ঘূৰি আহিল',
+  },
+});
+
+export const importPreviewStrings = defineStrings({
+  en: {
+    title: 'Import this backup?',
+    exportedOn: (timestamp: string) =>
+      `Exported on ${formatDate(timestamp, 'en')}`,
+    newWords: 'New words',
+    duplicates: 'Duplicates',
+    hidden: 'Hidden',
+    skipped: (count: number) =>
+      `${formatEnglishCount(count, 'invalid word')} will be skipped.`,
+    mergeOverLimit: (count: number) =>
+      `Merge leaves out ${formatEnglishWords(
+        count,
+      )}, the least used in the file.`,
+    replaceOverLimit: (count: number) =>
+      `Replace leaves out ${formatEnglishWords(count)}.`,
+    nothingUsable: 'This file has nothing to import.',
+    modeHelp: (count: number) =>
+      `Merge keeps your ${formatEnglishWords(count)}. Replace removes ${
+        count === 1 ? 'it' : 'them'
+      } first.`,
+    hiddenModeHelp: (count: number) =>
+      `Replace clears your ${formatEnglishCount(count, 'hidden word')}.`,
+    merge: 'Merge',
+    replace: 'Replace',
+  },
+  as: {
+    title: 'এই বেকআপ আমদানি কৰিবনে?',
+    exportedOn: timestamp => `ৰপ্তানিৰ তাৰিখ: ${formatDate(timestamp, 'as')}`,
+    newWords: 'নতুন শব্দ',
+    duplicates: 'একে শব্দ',
+    hidden: 'লুকুওৱা',
+    skipped: count => `${formatAssameseCount(count, 'অশুদ্ধ শব্দ')} বাদ পৰিব।`,
+    mergeOverLimit: count =>
+      `মিলালে ফাইলটোৰ আটাইতকৈ কম ব্যৱহৃত ${formatAssameseWords(
+        count,
+      )} বাদ পৰিব।`,
+    replaceOverLimit: count => `সলালে ${formatAssameseWords(count)} বাদ পৰিব।`,
+    nothingUsable: 'এই ফাইলত আমদানি কৰিবলগীয়া একো নাই।',
+    modeHelp: count =>
+      `মিলালে আপোনাৰ ${formatAssameseWords(
+        count,
+      )} থাকিব। সলালে সেইখিনি প্ৰথমে মচ খাব।`,
+    hiddenModeHelp: count =>
+      `সলালে লুকুওৱা তালিকাৰ ${formatAssameseWords(count)} আঁতৰিব।`,
+    merge: 'মিলাওক',
+    replace: 'সলাওক',
+  },
+});
