@@ -1,6 +1,5 @@
 package app.kopou.keyboard.core.layout
 
-import app.kopou.keyboard.core.editor.EMOJI
 import app.kopou.keyboard.core.model.LayoutId
 import app.kopou.keyboard.core.model.Script
 import kotlinx.serialization.SerialName

@@ -74,7 +74,8 @@ internal class KeyLabels(
     private fun layOutCharacter(label: String, color: ArgbColor, bounds: Bounds): TextRun {
         val maxFraction = if (isHintAboveLabel(bounds)) MAX_LABEL_UNDER_HINT_FRACTION else MAX_LABEL_FRACTION
         val size = minOf(metrics.labelSize, bounds.height * maxFraction)
-        return offsetAssamese(layOutText(label, TextStyle(size, color), bounds))
+        val run = layOutText(label, TextStyle(size, color), bounds)
+        return if (isHintAboveLabel(bounds)) offsetAssamese(run) else run
     }
 
     private fun layOutText(text: String, textStyle: TextStyle, bounds: Bounds): TextRun =
@@ -108,7 +109,8 @@ internal class KeyLabels(
     }
 
     private fun layOutHint(alternative: Key, bounds: Bounds): TextRun {
-        val area = bounds.insetBy(style.frame.toPixels(HINT_MARGIN_DP))
+        val margin = style.frame.toPixels(HINT_MARGIN_DP)
+        val area = bounds.insetBy(if (isHintAboveLabel(bounds)) margin else 2 * margin, margin)
         val maxSize = if (isHintAboveLabel(bounds)) bounds.height * MAX_HINT_OVER_LABEL_FRACTION else area.height
         val hintStyle = TextStyle(minOf(metrics.hintSize, maxSize), colors.secondaryLabel)
         val center = Point(area.right, area.top + hintStyle.size / 2)

@@ -1,7 +1,9 @@
 package app.kopou.keyboard.core.paint
 
+import app.kopou.keyboard.core.layout.ArgbColor
 import app.kopou.keyboard.core.layout.Bounds
 import app.kopou.keyboard.core.layout.Key
+import app.kopou.keyboard.core.layout.KeyboardFrame
 import app.kopou.keyboard.core.layout.LruCache
 import app.kopou.keyboard.core.layout.Popup
 import app.kopou.keyboard.core.layout.PopupCell
@@ -29,6 +31,8 @@ internal class PopupPainter {
         }
         // The bubble extends over its key, so that it cannot be mistaken for a key of the row above.
         paintCard(canvas, bounds.copy(bottom = pressedKey.bounds.bottom), style)
+        val keyBounds = pressedKey.bounds.copy(left = bounds.left, right = bounds.right)
+        paintSelection(canvas, keyBounds, style.frame, style.colors.keyPressed)
         canvas.drawText(run)
     }
 
@@ -49,13 +53,7 @@ internal class PopupPainter {
         val (frame, colors) = style
         canvas.fillRoundRect(frame.keyAreaBounds, 0f, colors.scrim)
         paintCard(canvas, popup.bounds, style)
-        popup.selectedCell?.let { cell ->
-            canvas.fillRoundRect(
-                cell.bounds.insetBy(frame.toPixels(CELL_MARGIN_DP)),
-                frame.metrics.keyRadius,
-                colors.accentKey,
-            )
-        }
+        popup.selectedCell?.let { paintSelection(canvas, it.bounds, frame, colors.accentKey) }
         val runsByCell = cellRuns.getOrPut(popup.cells to style) { popup.cells.map(layOutCell) }
         for ((cell, runs) in popup.cells.zip(runsByCell)) {
             runs.forEach {
@@ -70,6 +68,10 @@ internal class PopupPainter {
                 )
             }
         }
+    }
+
+    private fun paintSelection(canvas: KeyboardCanvas, bounds: Bounds, frame: KeyboardFrame, color: ArgbColor) {
+        canvas.fillRoundRect(bounds.insetBy(frame.toPixels(CELL_MARGIN_DP)), frame.metrics.keyRadius, color)
     }
 
     private fun paintCard(canvas: KeyboardCanvas, bounds: Bounds, style: KeyboardStyle) {
