@@ -37,6 +37,20 @@ describe('assameseWords.tsv', () => {
     },
   );
 
+  test.each(['তেজা', 'সুভদ্ৰাৰ', 'কচক', 'টমৰ', 'জংকি'])(
+    'ranks the story character %s below the top 5,000',
+    word => {
+      expect(words.slice(0, 5000).includes(word)).toBe(false);
+    },
+  );
+
+  test.each(['ৰান্ধিছিলা', 'নুশুলি', 'খেলোঁতে', 'ছাতিটো', 'মেকুৰীজনীক'])(
+    'lists the everyday form %s',
+    word => {
+      expect(wordSet.has(word)).toBe(true);
+    },
+  );
+
   test.each(['হোৱাটছএপ', 'ছেলফি', 'ৰঙালী', 'ডিব্ৰুগড়', 'শইকীয়া', "ভিডিঅ'"])(
     'lists %s',
     word => {

@@ -1,14 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import type { Corpus } from './corpus';
-import type { Counts } from './counts';
-import { expandVocabulary, readTable, readWordSet } from './tables';
+import { expandVerbs } from './conjugation';
+import { maskWords, selectSimilarPhrases, type Corpus } from './corpus';
+import type { Counts, Phrase } from './counts';
+import { expandNouns } from './declension';
+import {
+  expandVocabulary,
+  readNormalizedTable,
+  readTable,
+  readWordSet,
+} from './tables';
 import { splitPhrases } from './tokenization';
 
 export interface AssameseSources {
   corpus: Corpus;
   tesseractWords: Set<string>;
   cldrWords: Set<string>;
+  /** The generated forms of everyday verbs and nouns. */
+  inflectedWords: Set<string>;
   /** Model-written words with their minimum frequencies. */
   vocabulary: Counts;
   excludedWords: Set<string>;
@@ -39,6 +48,20 @@ function collectWords(text: string): Set<string> {
   return new Set(splitPhrases(text).flat());
 }
 
+function buildCorpus(leipzig: Phrase[], rawCommonVoice: Phrase[]): Corpus {
+  const topicWords = readWordSet('sources/topicWords.txt');
+  const commonVoice = maskWords(rawCommonVoice, topicWords);
+  return {
+    leipzig,
+    similarLeipzig: maskWords(
+      selectSimilarPhrases(leipzig, commonVoice),
+      topicWords,
+    ),
+    commonVoice,
+    chat: splitPhrases(readTable('sources/assameseChat.txt').join('\n')),
+  };
+}
+
 export function readAssameseSources(inputPaths: string[]): AssameseSources {
   if (inputPaths.length !== INPUT_NAMES.length) {
     throw new Error(
@@ -52,13 +75,13 @@ export function readAssameseSources(inputPaths: string[]): AssameseSources {
     readAssameseText(require.resolve(name)),
   );
   return {
-    corpus: {
-      leipzig: splitPhrases(leipzig),
-      commonVoice: splitPhrases(commonVoice),
-      chat: splitPhrases(readTable('sources/assameseChat.txt').join('\n')),
-    },
+    corpus: buildCorpus(splitPhrases(leipzig), splitPhrases(commonVoice)),
     tesseractWords: collectWords(tesseract.replace(BENGALI_LINE, '')),
     cldrWords: collectWords(cldr.join('\n')),
+    inflectedWords: new Set([
+      ...expandVerbs(readNormalizedTable('sources/assameseVerbs.tsv')),
+      ...expandNouns(readNormalizedTable('sources/assameseNouns.tsv')),
+    ]),
     vocabulary: expandVocabulary(readTable('sources/assameseVocabulary.tsv')),
     excludedWords: readWordSet('sources/assameseExcluded.txt'),
     corrections: new Map(

@@ -3,8 +3,11 @@ import type { AssameseSources } from './assameseSources';
 import {
   countWeighted,
   LEIPZIG_WEIGHT,
+  RANKING_WEIGHTS,
   replaceWords,
+  SPELLING_WEIGHTS,
   type Corpus,
+  type Weights,
 } from './corpus';
 import {
   addCount,
@@ -20,11 +23,15 @@ import { selectWords } from './wordSelection';
 
 const TESSERACT_FREQUENCY = 1;
 const CLDR_FREQUENCY = 4;
+/** Low, but above the frequency at which a word is suspected to be a typo. */
+const INFLECTED_FREQUENCY = 5;
+/** Bounds the keyboard's memory use and load time. */
+const MAX_PAIR_COUNT = 150000;
 
 /** Rewrites the sources so that each word has one, correct spelling. */
 function unifySpellings(sources: AssameseSources): AssameseSources {
   const { corpus, corrections, validWords, vocabulary } = sources;
-  const counts = countWeighted(corpus, countWords);
+  const counts = countWeighted(corpus, countWords, SPELLING_WEIGHTS);
   vocabulary.forEach((frequency, word) => addCount(counts, word, frequency));
   const joinerSpellings = findJoinerSpellings(counts);
   const getSpelling = (word: string): string => {
@@ -42,6 +49,7 @@ function unifySpellings(sources: AssameseSources): AssameseSources {
     corpus: replaceWords(corpus, word => corpusSpellings.get(word) ?? word),
     tesseractWords: new Set([...sources.tesseractWords].map(getSpelling)),
     cldrWords: new Set([...sources.cldrWords].map(getSpelling)),
+    inflectedWords: new Set([...sources.inflectedWords].map(getSpelling)),
     vocabulary: new Map(
       [...vocabulary].map(([word, frequency]) => [
         getSpelling(word),
@@ -52,8 +60,11 @@ function unifySpellings(sources: AssameseSources): AssameseSources {
 }
 
 /** A word list sets a minimum frequency; it does not add to a corpus count. */
-function measureFrequencies(sources: AssameseSources): Counts {
-  const frequencies = countWeighted(sources.corpus, countWords);
+function measureFrequencies(
+  sources: AssameseSources,
+  weights: Weights,
+): Counts {
+  const frequencies = countWeighted(sources.corpus, countWords, weights);
   const raiseFrequency = (word: string, minimum: number): void => {
     frequencies.set(word, Math.max(getCount(frequencies, word), minimum));
   };
@@ -61,17 +72,33 @@ function measureFrequencies(sources: AssameseSources): Counts {
     raiseFrequency(word, TESSERACT_FREQUENCY),
   );
   sources.cldrWords.forEach(word => raiseFrequency(word, CLDR_FREQUENCY));
+  sources.inflectedWords.forEach(word =>
+    raiseFrequency(word, INFLECTED_FREQUENCY),
+  );
   sources.vocabulary.forEach((minimum, word) => raiseFrequency(word, minimum));
   return frequencies;
 }
 
+/** Of two pairs with equal counts, the one after the commoner word is kept. */
 function selectPairs(corpus: Corpus, words: Counts): Counts {
+  const candidates = [...countWeighted(corpus, countPairs, RANKING_WEIGHTS)]
+    .map(([pair, count]) => ({
+      pair,
+      count,
+      pairWords: pair.split(PAIR_SEPARATOR),
+    }))
+    .filter(
+      ({ count, pairWords }) =>
+        count > LEIPZIG_WEIGHT && pairWords.every(word => words.has(word)),
+    )
+    .sort(
+      (left, right) =>
+        right.count - left.count ||
+        getCount(words, right.pairWords[0]) -
+          getCount(words, left.pairWords[0]),
+    );
   return new Map(
-    [...countWeighted(corpus, countPairs)].filter(
-      ([pair, count]) =>
-        count > LEIPZIG_WEIGHT &&
-        pair.split(PAIR_SEPARATOR).every(word => words.has(word)),
-    ),
+    candidates.slice(0, MAX_PAIR_COUNT).map(({ pair, count }) => [pair, count]),
   );
 }
 
@@ -80,6 +107,12 @@ export function buildAssameseTables(sources: AssameseSources): {
   pairs: Counts;
 } {
   const unifiedSources = unifySpellings(sources);
-  const words = selectWords(measureFrequencies(unifiedSources), unifiedSources);
+  const frequencies = measureFrequencies(unifiedSources, RANKING_WEIGHTS);
+  const words = new Map(
+    selectWords(
+      measureFrequencies(unifiedSources, SPELLING_WEIGHTS),
+      unifiedSources,
+    ).map(word => [word, frequencies.get(word) ?? LEIPZIG_WEIGHT]),
+  );
   return { words, pairs: selectPairs(unifiedSources.corpus, words) };
 }

@@ -14,7 +14,7 @@ const VERB_SUFFIXES =
   'ছে ছিল ছোঁ ছিলোঁ ছা লে লোঁ লা ব বা বলৈ বৰ বলগীয়া ওঁতে'.split(' ');
 const MIN_STEM_LENGTH = 2;
 
-function endsWithConsonant(text: string): boolean {
+export function endsWithConsonant(text: string): boolean {
   return isConsonant(text.slice(-1)) || text.endsWith(NUKTA);
 }
 
@@ -62,4 +62,9 @@ export function splitSuffixes(
     }
   }
   return splits;
+}
+
+/** A word is also its own stem. */
+export function listStems(word: string): string[] {
+  return [word, ...splitSuffixes(word).map(({ stem }) => stem)];
 }

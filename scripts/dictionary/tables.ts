@@ -22,6 +22,10 @@ export function readTable(fileName: string): string[][] {
   );
 }
 
+export function readNormalizedTable(fileName: string): string[][] {
+  return readTable(fileName).map(row => row.map(normalizeText));
+}
+
 export function writeTable(
   fileName: string,
   rows: readonly (string | number)[][],
@@ -35,7 +39,7 @@ export function writeTable(
 /** Reads a file of words separated by spaces or line breaks. */
 export function readWordSet(fileName: string): Set<string> {
   return new Set(
-    readTable(fileName).flatMap(([words]) => normalizeText(words).split(' ')),
+    readNormalizedTable(fileName).flatMap(([words]) => words.split(' ')),
   );
 }
 

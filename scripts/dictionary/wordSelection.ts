@@ -2,7 +2,7 @@ import type { AssameseSources } from './assameseSources';
 import { LEIPZIG_WEIGHT } from './corpus';
 import { addCount, getCount, type Counts } from './counts';
 import { findCommonerVariants } from './misspellings';
-import { splitSuffixes } from './suffixes';
+import { listStems } from './suffixes';
 import { isWholeWord } from './wordFilters';
 
 const MAX_TYPO_FREQUENCY = 2 * LEIPZIG_WEIGHT;
@@ -25,11 +25,6 @@ function findProbableTypos(frequencies: Counts): string[] {
     .map(([word]) => word);
 }
 
-/** A word is also its own stem. */
-function listStems(word: string): string[] {
-  return [word, ...splitSuffixes(word).map(({ stem }) => stem)];
-}
-
 /** Finds words seen once that no list contains and that share no stem. */
 function findUnconfirmedWords(
   frequencies: Counts,
@@ -49,7 +44,7 @@ function findUnconfirmedWords(
 export function selectWords(
   frequencies: Counts,
   sources: AssameseSources,
-): Counts {
+): string[] {
   const words = new Map(
     [...frequencies].filter(
       ([token]) =>
@@ -62,11 +57,11 @@ export function selectWords(
   findUnconfirmedWords(words, sources.tesseractWords).forEach(word =>
     words.delete(word),
   );
-  for (const word of [
-    ...sources.vocabulary.keys(),
-    ...sources.corrections.values(),
-  ]) {
-    words.set(word, frequencies.get(word) ?? LEIPZIG_WEIGHT);
-  }
-  return words;
+  return [
+    ...new Set([
+      ...words.keys(),
+      ...sources.vocabulary.keys(),
+      ...sources.corrections.values(),
+    ]),
+  ];
 }

@@ -1,15 +1,23 @@
 import { buildAssameseTables } from '../../../scripts/dictionary/assameseTables';
 import { splitPhrases } from '../../../scripts/dictionary/tokenization';
 
-function buildTables({ leipzig = '', commonVoice = '', ...sources }) {
+function buildTables({
+  leipzig = '',
+  similarLeipzig = '',
+  commonVoice = '',
+  chat = '',
+  ...sources
+}) {
   const { words, pairs } = buildAssameseTables({
     corpus: {
       leipzig: splitPhrases(leipzig),
+      similarLeipzig: splitPhrases(similarLeipzig),
       commonVoice: splitPhrases(commonVoice),
-      chat: [],
+      chat: splitPhrases(chat),
     },
     tesseractWords: new Set(),
     cldrWords: new Set(),
+    inflectedWords: new Set(),
     vocabulary: new Map(),
     excludedWords: new Set(),
     corrections: new Map(),
@@ -30,7 +38,37 @@ describe('words', () => {
 
   test('Common Voice outweighs Leipzig', () => {
     const { words } = buildTables({ leipzig: 'অসম অসম', commonVoice: 'মই মই' });
-    expect(words).toEqual({ অসম: 4, মই: 40 });
+    expect(words).toEqual({ অসম: 4, মই: 100 });
+  });
+
+  test('a chat word counts 50 at first and 100 after that', () => {
+    expect(buildTables({ chat: 'মই যাম মই' }).words).toEqual({
+      মই: 150,
+      যাম: 50,
+    });
+  });
+
+  test('a Leipzig phrase that resembles Common Voice counts extra', () => {
+    const { words } = buildTables({
+      leipzig: 'যাম যাম ৰাজ্য ৰাজ্য',
+      similarLeipzig: 'যাম যাম',
+    });
+    expect(words).toEqual({ যাম: 42, ৰাজ্য: 4 });
+  });
+
+  test('an inflected form that no corpus has counts 5', () => {
+    expect(buildTables({ inflectedWords: new Set(['ধুলোঁ']) }).words).toEqual({
+      ধুলোঁ: 5,
+    });
+  });
+
+  test('one Common Voice typo does not displace the correct spelling', () => {
+    const { words } = buildTables({
+      leipzig: 'তুমি',
+      commonVoice: 'তূমি',
+      tesseractWords: new Set(['তুমি']),
+    });
+    expect(words).toHaveProperty('তুমি');
   });
 
   test('the vocabulary sets a minimum frequency', () => {
@@ -68,8 +106,8 @@ describe('words', () => {
 
   test('a closing quote mark before a suffix is not an apostrophe', () => {
     expect(buildTables({ commonVoice: "অসম অসম'ৰ ক'ত" }).words).toEqual({
-      অসম: 10,
-      "ক'ত": 10,
+      অসম: 20,
+      "ক'ত": 20,
     });
   });
 
@@ -78,7 +116,7 @@ describe('words', () => {
       leipzig: 'তূমি তূমি',
       commonVoice: 'তুমি তুমি',
     });
-    expect(words).toEqual({ তুমি: 40 });
+    expect(words).toEqual({ তুমি: 100 });
   });
 
   test('a joiner stays when most occurrences have it', () => {
