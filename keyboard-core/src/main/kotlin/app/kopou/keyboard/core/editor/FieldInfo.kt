@@ -34,9 +34,6 @@ object InputTypes {
     const val FLAG_CAP_SENTENCES = 0x4000
     const val FLAG_MULTI_LINE = 0x20000
     const val FLAG_NO_SUGGESTIONS = 0x80000
-
-    const val FLAG_SIGNED = 0x1000
-    const val FLAG_DECIMAL = 0x2000
 }
 
 /** Values of EditorInfo.imeOptions. */

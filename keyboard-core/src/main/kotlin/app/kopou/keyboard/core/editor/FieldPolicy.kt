@@ -45,8 +45,6 @@ class FieldPolicy(private val info: FieldInfo) {
     }
 
     val isPassword: Boolean = variation in PASSWORD_VARIATIONS
-    val isSigned: Boolean = hasInputFlag(InputTypes.NUMBER, InputTypes.FLAG_SIGNED)
-    val isDecimal: Boolean = hasInputFlag(InputTypes.NUMBER, InputTypes.FLAG_DECIMAL)
 
     /** A TYPE_NULL editor, such as a terminal, has no composing span and takes enter and delete as key events. */
     val requiresKeyEvents: Boolean = info.inputType == InputTypes.NULL

@@ -88,7 +88,7 @@ class FieldTypesTest {
 
     @Test
     fun `a number field takes ASCII digits whatever the toggle does`() {
-        val harness = TypingHarness(inputType = InputTypes.NUMBER or InputTypes.FLAG_DECIMAL)
+        val harness = TypingHarness(inputType = InputTypes.NUMBER)
         harness.typeInput("12{mode}.5")
         assertEquals("12.5", harness.editor.text)
     }
