@@ -44,7 +44,7 @@ class KeyboardData(
         return Subscription { listeners.remove(listener) }
     }
 
-    /** Call this for each new field: no store listener fires when the device unlocks or the app writes settings. */
+    /** Call this for each new field: no store listener fires when the device unlocks. */
     fun refresh() {
         scheduler.runInBackground(::reloadSettings)
         scheduler.runInBackground(::reloadSuggester)

@@ -1,11 +1,6 @@
 package app.kopou.keyboard.core.store
 
 import java.io.IOException
-import java.util.concurrent.CopyOnWriteArrayList
-
-fun interface Subscription {
-    fun unsubscribe()
-}
 
 /**
  * The store that the app and the keyboard share. A process must hold one instance, because
@@ -16,7 +11,7 @@ fun interface Subscription {
  */
 class SharedStore(private val openStore: () -> KeyValueStore?) {
     private val store by lazy { openStore() ?: throw IOException("openStore returned null") }
-    private val listeners = CopyOnWriteArrayList<(key: String) -> Unit>()
+    private val listeners = ListenerSet<String>()
     private val writeLock = Any()
 
     fun getString(key: String): String? = store.getString(key)
@@ -24,16 +19,23 @@ class SharedStore(private val openStore: () -> KeyValueStore?) {
     /** Writes [newValue] only if [key] still holds [expectedValue]. */
     fun compareAndSet(key: String, expectedValue: String?, newValue: String): Boolean {
         synchronized(writeLock) {
-            if (store.getString(key) != expectedValue) return false
+            val value = store.getString(key)
+            if (value != expectedValue && value?.let(::truncateAtCorruption) != expectedValue) return false
             store.setString(key, newValue)
         }
-        for (listener in listeners) listener(key)
+        reportChange(key)
         return true
     }
 
-    /** Calls [listener] on the writer's thread after each successful [compareAndSet]. */
-    fun subscribe(listener: (key: String) -> Unit): Subscription {
-        listeners.add(listener)
-        return Subscription { listeners.remove(listener) }
-    }
+    /** The app calls this after it writes [key] without [compareAndSet]. */
+    fun reportChange(key: String): Unit = listeners.notifyListeners(key)
+
+    /** Calls [listener] on the writer's thread after each write. */
+    fun subscribe(listener: (key: String) -> Unit): Subscription = listeners.subscribe(listener)
 }
+
+/**
+ * Returns the part of a corrupt [value] that JavaScript can pass back as its expected value. Hermes ends a string
+ * at malformed UTF-8, which the JVM decodes as U+FFFD, and JNI ends it at NUL.
+ */
+private fun truncateAtCorruption(value: String): String = value.takeWhile { it != '\uFFFD' && it != '\u0000' }

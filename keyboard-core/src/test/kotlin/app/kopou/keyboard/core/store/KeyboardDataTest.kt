@@ -76,6 +76,15 @@ class KeyboardDataTest {
     }
 
     @Test
+    fun `settings that the app reports apply without a refresh`() {
+        scheduler.runUntilIdle()
+        keyValueStore.values["settings"] = """{"vibrate":false}"""
+        store.reportChange("settings")
+        scheduler.runUntilIdle()
+        assertEquals(Settings(vibrate = false), data.settings)
+    }
+
+    @Test
     fun `a listener fires once for a change and not for a refresh without one`() {
         scheduler.runUntilIdle()
         var callCount = 0
