@@ -99,6 +99,33 @@
         <groupId>com.github.gantsign.maven</groupId>
         <artifactId>ktlint-maven-plugin</artifactId>
         <version>3.5.0</version>
+        <configuration>
+          <sourceRoots>
+            <sourceRoot>${project.build.sourceDirectory}</sourceRoot>
+            <sourceRoot>${project.basedir}/../android/app/src/main/java</sourceRoot>
+          </sourceRoots>
+        </configuration>
+      </plugin>
+      <plugin>
+        <!-- Android 7 has no Java 9+ API, and a call to one would otherwise fail only on a phone. -->
+        <groupId>org.codehaus.mojo</groupId>
+        <artifactId>animal-sniffer-maven-plugin</artifactId>
+        <version>1.24</version>
+        <configuration>
+          <signature>
+            <groupId>org.codehaus.mojo.signature</groupId>
+            <artifactId>java18</artifactId>
+            <version>1.0</version>
+          </signature>
+        </configuration>
+        <executions>
+          <execution>
+            <phase>process-classes</phase>
+            <goals>
+              <goal>check</goal>
+            </goals>
+          </execution>
+        </executions>
       </plugin>
     </plugins>
   </build>
