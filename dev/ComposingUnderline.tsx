@@ -1,6 +1,28 @@
 import type { ReactElement } from 'react';
 import type { EditorState } from '../src/engine/session/InMemoryEditor';
+import type { Unsubscribe } from '../src/native/services';
 import type { TextField } from './textFields';
+
+/** Keeps `copy` exactly over `field`, with the same text layout. */
+function alignWithField(copy: HTMLElement, field: TextField): Unsubscribe {
+  const observer = new ResizeObserver(() => {
+    const { left, top, height } = field.getBoundingClientRect();
+    const { font, padding, color } = getComputedStyle(field);
+    Object.assign(copy.style, {
+      left: `${left + field.clientLeft}px`,
+      top: `${top}px`,
+      width: `${field.clientWidth}px`,
+      height: `${height}px`,
+      font,
+      padding,
+      textDecorationColor: color,
+    });
+    copy.scrollTo(field.scrollLeft, field.scrollTop);
+  });
+  observer.observe(field);
+  observer.observe(document.body);
+  return () => observer.disconnect();
+}
 
 interface ComposingUnderlineProps {
   field: TextField;
@@ -15,28 +37,14 @@ export function ComposingUnderline({
   if (!composingRange) {
     return null;
   }
-  const { left, top, height } = field.getBoundingClientRect();
-  const { font, padding, color } = getComputedStyle(field);
   return (
     <div
       aria-hidden
       className={`field-copy ${field.localName}`}
-      style={{
-        left: left + field.clientLeft,
-        top,
-        width: field.clientWidth,
-        height,
-        font,
-        padding,
-      }}
-      ref={copy => {
-        copy?.scrollTo(field.scrollLeft, field.scrollTop);
-      }}
+      ref={(copy: HTMLDivElement) => alignWithField(copy, field)}
     >
       {text.slice(0, composingRange.start)}
-      <u data-testid="composing-text" style={{ textDecorationColor: color }}>
-        {text.slice(composingRange.start, composingRange.end)}
-      </u>
+      <u>{text.slice(composingRange.start, composingRange.end)}</u>
       {text.slice(composingRange.end)}
     </div>
   );

@@ -49,6 +49,7 @@ body {
 #system {
   position: absolute;
   top: 100%;
+  z-index: 10000;
   width: 100%;
 }
 
@@ -100,7 +101,6 @@ body {
 
 .field-copy {
   position: fixed;
-  z-index: 10000;
   box-sizing: border-box;
   overflow: hidden;
   overflow-wrap: break-word;
@@ -112,4 +112,8 @@ body {
 .field-copy.input {
   align-content: center;
   white-space: pre;
+}
+
+.field-copy u {
+  text-decoration-color: inherit;
 }

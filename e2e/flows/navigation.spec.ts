@@ -1,14 +1,5 @@
-import { openApp, openScreen } from '../support/app';
+import { openApp, openScreen, SCREEN_TITLES } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-const SCREEN_TITLES = [
-  'Try it',
-  'My words',
-  'Backup & restore',
-  'Settings',
-  'Help',
-  'Setup',
-];
 
 test('the drawer opens each screen', async ({ page }) => {
   await openApp(page);

@@ -1,3 +1,4 @@
+import { openScreen } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import {
   getKey,
@@ -29,9 +30,16 @@ test('try it with a long-press popup', async ({ page }) => {
   await getKey(page, 'x').hover();
   await page.mouse.down();
   await expect(page.getByTestId('key-popup')).toContainText('^');
-  await page.screenshot({
-    path: 'screenshots/app/try-popup-phone-light-en.png',
-  });
+  await captureScreenshots(page, 'try-popup');
+});
+
+test('a sheet above the keyboard', async ({ page }) => {
+  await openTryIt(page, 'phonetic');
+  await openScreen(page, 'My words');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Word' }).click();
+  await tapKeys(page, 'kapou');
+  await captureScreenshots(page, 'sheet-above-keyboard');
 });
 
 test('try it before setup', async ({ page }) => {

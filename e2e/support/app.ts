@@ -1,5 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
+export const SCREEN_TITLES = [
+  'Try it',
+  'My words',
+  'Backup & restore',
+  'Settings',
+  'Help',
+  'Setup',
+];
+
 /**
  * Opens the start screen. `storedValues` seeds the store on the first load: a
  * string is stored unchanged, and any other value as JSON.

@@ -15,7 +15,9 @@ async function waitForLayout(page: Page): Promise<void> {
     // One frame measures the new size, and the next renders with it.
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
-    await new Promise(resolve => requestIdleCallback(resolve));
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 500 }),
+    );
   });
 }
 

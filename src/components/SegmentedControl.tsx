@@ -67,6 +67,7 @@ export function SegmentedControl<T extends string>({
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     maxWidth: '100%',
     borderRadius: RADII.control,
     backgroundColor: colors.inset,

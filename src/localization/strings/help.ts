@@ -15,7 +15,7 @@ export const helpStrings = defineStrings({
     tips: {
       everydaySpelling: {
         title: 'Spell it your way',
-        text: 'On Phonetic, type “bhal” or “oxom” and tap ভাল or অসম above the keys.',
+        text: 'On Phonetic, type “moi” or “bhal” and tap মই or ভাল above the keys.',
       },
       separateConsonants: {
         title: 'Keep consonants apart',
@@ -98,7 +98,7 @@ export const helpStrings = defineStrings({
     tips: {
       everydaySpelling: {
         title: 'নিজৰ ধৰণে বানান কৰক',
-        text: 'ধ্বনিভিত্তিকত “bhal” বা “oxom” লিখি বুটামৰ ওপৰত থকা ভাল বা অসম টিপক।',
+        text: 'ধ্বনিভিত্তিকত “moi” বা “bhal” লিখি বুটামৰ ওপৰত থকা মই বা ভাল টিপক।',
       },
       separateConsonants: {
         title: 'ব্যঞ্জন পৃথকে ৰাখক',

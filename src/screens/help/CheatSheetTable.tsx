@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { RADII, SPACING } from '../../styles/tokens';
 import type { CheatSheetRow } from './cheatSheet';
 
+const COLUMNS = ['latin', 'output', 'example'] as const;
 const MAX_LISTED_COUNT = 3;
 
 /** Shows the ten digits as 0–9. */
@@ -26,7 +27,7 @@ function TableRow({ row }: TableRowProps): ReactElement {
   const strings = useStrings(helpStrings);
   return (
     <View role="row" accessible style={[styles.row, styles.bodyRow]}>
-      <View role="cell" style={[styles.cell, styles.spellings]}>
+      <View role="cell" style={[styles.latinColumn, styles.spellings]}>
         {abbreviateRange(row.spellings).map(spelling => (
           <View key={spelling} style={styles.keycap}>
             <AppText variant="button" color="accent">
@@ -35,7 +36,7 @@ function TableRow({ row }: TableRowProps): ReactElement {
           </View>
         ))}
       </View>
-      <View role="cell" style={styles.cell}>
+      <View role="cell" style={styles.outputColumn}>
         {row.outputs.length > 0 ? (
           <AppText variant="word">
             {abbreviateRange(row.outputs).join('  ')}
@@ -44,7 +45,7 @@ function TableRow({ row }: TableRowProps): ReactElement {
           <AppText color="secondaryText">{strings.syllableBreak}</AppText>
         )}
       </View>
-      <View role="cell" style={styles.cell}>
+      <View role="cell" style={styles.exampleColumn}>
         <AppText>{row.exampleWord}</AppText>
         <AppText variant="caption" color="secondaryText">
           {row.exampleSpelling}
@@ -77,15 +78,15 @@ export function CheatSheetTable({
       </AppText>
       <View role="table" aria-label={title}>
         <View style={styles.row}>
-          {Object.values(strings.columns).map(columnTitle => (
+          {COLUMNS.map(column => (
             <AppText
-              key={columnTitle}
+              key={column}
               role="columnheader"
               variant="badge"
               color="secondaryText"
-              style={styles.cell}
+              style={styles[`${column}Column`]}
             >
-              {columnTitle}
+              {strings.columns[column]}
             </AppText>
           ))}
         </View>
@@ -106,7 +107,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.xs,
   },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { flex: 1 },
+  latinColumn: { flex: 3 },
+  outputColumn: { flex: 3 },
+  exampleColumn: { flex: 4 },
   spellings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   keycap: {
     alignItems: 'center',

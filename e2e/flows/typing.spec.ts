@@ -1,0 +1,139 @@
+import { openScreen, readStoredValue } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import {
+  getKey,
+  getSuggestion,
+  getSuggestions,
+  getTryItField,
+  holdSuggestion,
+  openPractice,
+  openTryIt,
+  tapKeys,
+} from '../support/keyboard';
+
+test('check 3: "namaskaar" and a space on the computer keys give নমস্কাৰ', async ({
+  page,
+}) => {
+  await openTryIt(page, 'phonetic');
+  await page.keyboard.type('namaskaar ');
+  await expect(getTryItField(page)).toHaveValue('নমস্কাৰ ');
+});
+
+test('check 4: backspace changes the underlined preview from কা to ক', async ({
+  page,
+}) => {
+  await openPractice(page);
+  const preview = page.getByTestId('composing-text');
+  await tapKeys(page, 'kaa');
+  await expect(preview).toHaveText('কা');
+  await tapKeys(page, ['backspace']);
+  await expect(preview).toHaveText('ক');
+  await expect(preview).toHaveCSS('text-decoration-line', 'underline');
+});
+
+test('check 5: a conjunct from the strip replaces its consonant', async ({
+  page,
+}) => {
+  await openTryIt(page, 'simple');
+  await tapKeys(page, 'ক');
+  await expect(getSuggestions(page)).toHaveText([/^ক্/, /^ক্/, /^ক্/]);
+  await getSuggestion(page, 'ক্ষ').click();
+  await expect(getTryItField(page)).toHaveValue('ক্ষ');
+});
+
+for (const layout of ['phonetic', 'simple', 'old']) {
+  test(`check 6: As/En types English on ${layout}`, async ({ page }) => {
+    await openTryIt(page, layout);
+    await tapKeys(page, ['mode', ...'hello']);
+    await expect(getTryItField(page)).toHaveValue('hello');
+    await expect(page.getByText('Mode: En')).toBeVisible();
+  });
+}
+
+// The dictionary lists the first word and not the second.
+for (const [word, latin] of [
+  ['ৰঙালী', 'rongali'],
+  ['জিলমিলিকা', 'jilu'],
+]) {
+  test(`check 7: the added word ${word} is the first suggestion`, async ({
+    page,
+  }) => {
+    await openTryIt(page, 'phonetic');
+    await openScreen(page, 'My words');
+    await page.getByRole('button', { name: 'Add', exact: true }).click();
+    await page.getByRole('textbox', { name: 'Word' }).fill(word);
+    await page.getByRole('textbox', { name: 'Latin spelling' }).click();
+    await tapKeys(page, latin);
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await openScreen(page, 'Try it');
+    await tapKeys(page, latin);
+
+    await expect(getSuggestions(page).first()).toHaveText(word);
+    expect(await readStoredValue(page, 'words')).toMatchObject([
+      { word, latin },
+    ]);
+  });
+}
+
+test('check 9: a hidden suggestion moves to Hidden built-in words', async ({
+  page,
+}) => {
+  await openTryIt(page, 'phonetic');
+  await page.keyboard.type('bhaal');
+  await holdSuggestion(page, 'ভাল');
+  await page.getByRole('menuitem', { name: 'Hide word' }).click();
+
+  await expect(getSuggestion(page, 'bhaal')).toBeVisible();
+  await expect(getSuggestion(page, 'ভাল')).toBeHidden();
+  await openScreen(page, 'My words');
+  await page.getByRole('tab', { name: 'Hidden built-in words' }).click();
+  await expect(
+    page.getByText('ভাল', { exact: true }).filter({ visible: true }),
+  ).toBeVisible();
+});
+
+test('check 12: typing and suggestions work offline', async ({
+  page,
+  context,
+}) => {
+  await openTryIt(page, 'phonetic');
+  // The preview fetches the dictionary that a phone reads from the APK.
+  await page.keyboard.type('mai');
+  await expect(getSuggestion(page, 'মই')).toBeVisible();
+  await context.setOffline(true);
+
+  await page.keyboard.type(' dhanyab');
+  await getSuggestion(page, 'ধন্যবাদ').click();
+
+  await expect(getTryItField(page)).toHaveValue('মই ধন্যবাদ ');
+});
+
+test('holding a key and sliding types the second alternative', async ({
+  page,
+}) => {
+  await openTryIt(page, 'phonetic');
+  const { x, y, width } = await getKey(page, 'z').boundingBox();
+  await getKey(page, 'z').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('key-popup')).toContainText('*');
+  await page.mouse.move(x + width / 2 + 40, y - 10);
+  await page.mouse.up();
+  await expect(getTryItField(page)).toHaveValue('*');
+});
+
+test('typing after a cursor move lands at the cursor', async ({ page }) => {
+  await openTryIt(page, 'phonetic');
+  await page.keyboard.type('aar');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('maa');
+  await expect(getTryItField(page)).toHaveValue('আমাৰ');
+});
+
+test('the word in progress does not return after Clear', async ({ page }) => {
+  await openTryIt(page, 'phonetic');
+  await page.keyboard.type('asam');
+  await page.getByRole('button', { name: 'Clear' }).click();
+  await tapKeys(page, 'k');
+  await expect(getTryItField(page)).toHaveValue('ক');
+});
