@@ -121,9 +121,14 @@ export function connectField(
     options,
   );
   document.addEventListener('mousedown', retainFocus, options);
-  const unsubscribe = controller.listeners.subscribe(() =>
-    writeField(field, controller),
-  );
+  let editorText = controller.getState().editor.text;
+  // Only an edit is written: any other update would undo a change that the app has just made.
+  const unsubscribe = controller.listeners.subscribe(() => {
+    if (controller.getState().editor.text !== editorText) {
+      editorText = controller.getState().editor.text;
+      writeField(field, controller);
+    }
+  });
   return () => {
     abortController.abort();
     unsubscribe();
