@@ -87,6 +87,10 @@ export class TypingHarness {
     return this.session.suggestions.map(suggestion => suggestion.text);
   }
 
+  isSuggested(text) {
+    return this.getSuggestionTexts().includes(normalizeText(text));
+  }
+
   findSuggestion(text) {
     const suggestion = this.session.suggestions.find(
       shown => shown.text === normalizeText(text),

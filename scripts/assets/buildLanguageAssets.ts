@@ -3,6 +3,7 @@ import { getMatchKey } from '../../src/engine/text/normalization';
 import type { Counts } from '../dictionary/counts';
 import { readTable } from '../dictionary/tables';
 import { buildSpellingModelData } from '../language/spellingModelData';
+import { buildSuffixData } from '../language/suffixData';
 import { buildWordListData, buildWordPairData } from '../language/wordData';
 import { writeAsset } from './generatedAssets';
 
@@ -16,6 +17,7 @@ export function buildLanguageAssets(): void {
   const frequencies = readCounts('assameseWords.tsv');
   const assameseWords = buildWordListData(frequencies);
   writeAsset('assameseWords.json', assameseWords);
+  writeAsset('suffixes.json', buildSuffixData([...frequencies.keys()]));
   writeAsset(
     'wordPairs.json',
     buildWordPairData(readTable('wordPairs.tsv'), frequencies, assameseWords),

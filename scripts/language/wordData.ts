@@ -9,10 +9,9 @@ import type { Counts } from '../dictionary/counts';
 import { convertToCost } from './cost';
 
 /** Below 1, because the spelling model also favours common letter sequences. */
-const FREQUENCY_EXPONENT = 0.8;
+const FREQUENCY_EXPONENT = 0.9;
+/** Subtracted from each pair count; one Leipzig occurrence. */
 const PAIR_DISCOUNT = 2;
-/** Multiplies the probability of a word after a word that it has followed. */
-const CONTEXT_WEIGHT = 1;
 /** Bounds the index that the keyboard builds after each word. */
 const MAX_NEXT_WORD_COUNT = 200;
 
@@ -55,9 +54,7 @@ export function buildWordPairData(
         (Number(count) - PAIR_DISCOUNT) / frequencies.get(previousWord)!;
       const wordProbability = frequencies.get(nextWord)! / totalFrequency;
       nodes.push(trie.findNode(getMatchKey(nextWord)));
-      costs.push(
-        getWordCost(CONTEXT_WEIGHT * pairProbability + wordProbability),
-      );
+      costs.push(getWordCost(pairProbability + wordProbability));
     }
   }
   return data;

@@ -8,7 +8,7 @@ import { addCount, type Counts } from '../dictionary/counts';
 export const BOUNDARY_TOKEN = '|';
 
 /** By n-gram length. Longer n-grams are not counted. */
-const MIN_NGRAM_COUNTS = [1, 1, 1, 2, 2];
+const MIN_NGRAM_COUNTS = [1, 1, 1, 2, 3];
 /** A rarer token marks a pair that is not a transliteration. */
 const MIN_TOKEN_COUNT = 3;
 

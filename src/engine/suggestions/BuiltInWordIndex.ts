@@ -1,12 +1,16 @@
 import { getMatchKey } from '../text/normalization';
 import { isWellFormedWord } from '../text/orthography';
-import type { LanguageData } from './LanguageData';
+import { rankEnglishWords } from './english';
+import { isListedWord, type LanguageData } from './LanguageData';
 import { buildLexiconData, Lexicon } from './Lexicon';
-import { type PhoneticInput, PhoneticMatcher } from './PhoneticMatcher';
+import type { PhoneticInput } from './PhoneticInput';
+import { PhoneticMatcher } from './PhoneticMatcher';
 import { Ranking } from './Ranking';
 import { SpellingSearch } from './SpellingSearch';
-import { STRIP_SLOT_COUNT } from './types';
+import { PHONETIC_SLOT_COUNT, STRIP_SLOT_COUNT } from './types';
 
+const DICTIONARY_BEAM_WIDTH = 24;
+const NEXT_WORD_BEAM_WIDTH = 6;
 const GENERATION_BEAM_WIDTH = 6;
 
 /** Ranks the words that the user has not saved, and returns their match keys. */
@@ -20,15 +24,23 @@ export class BuiltInWordIndex {
     private readonly language: LanguageData,
     private readonly isAllowed: (key: string) => boolean,
   ) {
-    this.dictionaryMatcher = new PhoneticMatcher(
-      language,
-      language.assameseWords,
-    );
-    this.generationSearch = new SpellingSearch(
-      language.spellingModel,
-      null,
-      GENERATION_BEAM_WIDTH,
-    );
+    const {
+      assameseWords: lexicon,
+      suffixes,
+      spellingModel,
+      weights,
+    } = language;
+    const search = new SpellingSearch(spellingModel, {
+      lexicon,
+      beamWidth: DICTIONARY_BEAM_WIDTH,
+      suffixes,
+      typoCost: weights.typoCost,
+    });
+    this.dictionaryMatcher = new PhoneticMatcher(language, lexicon, search);
+    this.generationSearch = new SpellingSearch(spellingModel, {
+      lexicon: null,
+      beamWidth: GENERATION_BEAM_WIDTH,
+    });
     this.matchers = [this.dictionaryMatcher];
   }
 
@@ -37,27 +49,31 @@ export class BuiltInWordIndex {
     if (previousWord === this.previousWord) {
       return;
     }
-    const {
-      assameseWords: { trie },
-      wordPairs,
-    } = this.language;
-    const nextWords = wordPairs[trie.findNode(getMatchKey(previousWord ?? ''))];
-    const costsByKey = new Map(
-      nextWords?.nodes.map((node, index) => [
-        trie.getPath(node),
-        nextWords.costs[index],
-      ]),
-    );
-    const lexicon = new Lexicon(buildLexiconData(costsByKey));
+    const lexicon = this.buildNextWordLexicon(previousWord ?? '');
+    const search = new SpellingSearch(this.language.spellingModel, {
+      lexicon,
+      beamWidth: NEXT_WORD_BEAM_WIDTH,
+    });
     this.matchers = [
-      new PhoneticMatcher(this.language, lexicon),
+      new PhoneticMatcher(this.language, lexicon, search),
       this.dictionaryMatcher,
     ];
     this.previousWord = previousWord;
   }
 
   getBestSpellingCost(latin: string): number {
-    return this.generationSearch.findHypotheses(latin)[0]?.spellingCost ?? 0;
+    return this.generationSearch.findHypotheses(latin)[0]?.matchCost ?? 0;
+  }
+
+  /** Returns `key` alone if it is a frequent word, and otherwise nothing. */
+  findFrequentWord(key: string): string[] {
+    const { assameseWords, weights } = this.language;
+    const wordCost = assameseWords.getWordCost(
+      assameseWords.trie.findNode(key),
+    );
+    return wordCost <= weights.frequentWordCostLimit && this.isAllowed(key)
+      ? [key]
+      : [];
   }
 
   findByPrefix(prefixKey: string): string[] {
@@ -75,13 +91,37 @@ export class BuiltInWordIndex {
 
   findPhoneticMatches(input: PhoneticInput): string[] {
     const ranking = this.rankWholeWords(input);
+    const [wholeWord] = ranking.getCandidates();
     this.matchers.forEach(matcher => matcher.rankCompletions(input, ranking));
     this.rankBestEnglishWord(input.latin, ranking);
+    // The bonus orders the slots; it never takes one from a completion.
+    if (wholeWord && ranking.getKeys().includes(wholeWord.key)) {
+      ranking.add(
+        wholeWord.key,
+        wholeWord.cost - this.language.weights.wholeWordBonus,
+      );
+    }
     return ranking.getKeys();
   }
 
+  private buildNextWordLexicon(previousWord: string): Lexicon {
+    const { trie } = this.language.assameseWords;
+    const previousNode = trie.findNode(getMatchKey(previousWord));
+    const nextWords = this.language.wordPairs[previousNode];
+    const costsByKey = new Map<string, number>();
+    nextWords?.nodes.forEach((node, index) => {
+      costsByKey.set(trie.getPath(node), nextWords.costs[index]);
+    });
+    return new Lexicon(buildLexiconData(costsByKey));
+  }
+
   private rankWholeWords(input: PhoneticInput): Ranking {
-    const ranking = new Ranking(STRIP_SLOT_COUNT, this.isAllowed);
+    const ranking = new Ranking(
+      PHONETIC_SLOT_COUNT,
+      key =>
+        this.isAllowed(key) &&
+        (isListedWord(this.language, key) || isWellFormedWord(key)),
+    );
     this.matchers.forEach(matcher => matcher.rankWholeWords(input, ranking));
     this.rankGeneratedWords(input.latin, ranking);
     return ranking;
@@ -89,34 +129,25 @@ export class BuiltInWordIndex {
 
   private rankGeneratedWords(latin: string, ranking: Ranking): void {
     const { spellingModel, weights } = this.language;
-    for (const {
-      text,
-      spellingCost,
-      modelState,
-    } of this.generationSearch.findHypotheses(latin)) {
-      const cost =
-        spellingCost +
-        spellingModel.getEndCost(modelState) +
-        weights.generatedWordCost;
-      if (ranking.acceptsCost(cost) && isWellFormedWord(text)) {
-        ranking.add(text, cost);
-      }
+    for (const hypothesis of this.generationSearch.findHypotheses(latin)) {
+      const { text, matchCost, modelState } = hypothesis;
+      const endCost = spellingModel.getEndCost(modelState);
+      ranking.add(text, matchCost + endCost + weights.generatedWordCost);
     }
   }
 
+  /** The literal slot already offers an English word that equals the buffer. */
   private rankBestEnglishWord(latin: string, ranking: Ranking): void {
-    const { englishWords, weights } = this.language;
+    const { weights } = this.language;
     const matchCost =
       weights.englishWordCost + weights.englishLetterCost * latin.length;
-    const englishRanking = new Ranking(1, this.isAllowed);
-    englishWords.rankWord(latin, matchCost, englishRanking);
-    englishWords.rankCompletions(
-      latin,
-      matchCost + weights.englishCompletionCost,
-      englishRanking,
+    const englishRanking = new Ranking(
+      1,
+      key => key !== latin && this.isAllowed(key),
     );
-    englishRanking
-      .getCandidates()
-      .forEach(({ key, cost }) => ranking.add(key, cost));
+    rankEnglishWords(this.language, latin, weights.typoCost, englishRanking);
+    for (const { key, cost } of englishRanking.getCandidates()) {
+      ranking.add(key, matchCost + cost);
+    }
   }
 }

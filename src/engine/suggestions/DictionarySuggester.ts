@@ -2,18 +2,18 @@ import type { UserWord } from '../../words/types';
 import { detectScript, getMatchKey } from '../text/normalization';
 import { BuiltInWordIndex } from './BuiltInWordIndex';
 import { applyTypedCase, rankEnglishWords } from './english';
-import type { LanguageData } from './LanguageData';
-import type { PhoneticInput } from './PhoneticMatcher';
+import { isListedWord, type LanguageData } from './LanguageData';
+import type { PhoneticInput } from './PhoneticInput';
 import { Ranking } from './Ranking';
 import {
+  PHONETIC_SLOT_COUNT,
   type PhoneticQuery,
   STRIP_SLOT_COUNT,
   type Suggester,
   type Suggestion,
+  type SuggestionKind,
 } from './types';
 import { UserWordIndex } from './UserWordIndex';
-
-const PHONETIC_SLOT_COUNT = STRIP_SLOT_COUNT - 1;
 
 /** Returns the first distinct keys, with `requiredKey` last if it is not among them. */
 function fillSlots(
@@ -51,44 +51,39 @@ export class DictionarySuggester implements Suggester {
     );
   }
 
-  suggestPhonetic({
-    buffer,
-    preview,
-    previousWord,
-    autoCorrect,
-  }: PhoneticQuery): Suggestion[] {
+  suggestPhonetic(query: PhoneticQuery): Suggestion[] {
     const { userWords, builtInWords } = this;
-    builtInWords.setPreviousWord(previousWord);
-    const latin = buffer.toLowerCase();
-    const input: PhoneticInput = {
-      latin,
-      previewKey: getMatchKey(preview),
-      bestSpellingCost: builtInWords.getBestSpellingCost(latin),
-    };
-    const correctionKey = this.findCorrectionKey(input.previewKey);
-    const wholeWordKey =
-      correctionKey ??
-      userWords.findWholeWords(input)[0] ??
-      (autoCorrect ? builtInWords.findWholeWords(input)[0] : undefined);
+    builtInWords.setPreviousWord(query.previousWord);
+    const latin = query.buffer.toLowerCase();
+    const previewKey = getMatchKey(query.preview);
+    const bestSpellingCost = builtInWords.getBestSpellingCost(latin);
+    const input: PhoneticInput = { latin, previewKey, bestSpellingCost };
+
+    const corrections = this.findCorrectionKeys(previewKey);
+    const [wholeWordKey] = [
+      ...corrections,
+      ...userWords.findWholeWords(input),
+      ...(query.autoCorrect
+        ? builtInWords.findWholeWords(input)
+        : builtInWords.findFrequentWord(previewKey)),
+    ];
     const keys = [
-      ...(correctionKey === undefined ? [] : [correctionKey]),
+      ...corrections,
       ...userWords.findPhoneticMatches(input),
-      // The literal slot already offers an English word that equals the buffer.
-      ...builtInWords.findPhoneticMatches(input).filter(key => key !== latin),
+      ...builtInWords.findPhoneticMatches(input),
     ];
     return fillSlots(keys, PHONETIC_SLOT_COUNT, wholeWordKey).map(key => ({
-      ...this.createSuggestion(key, buffer),
-      ...(key === correctionKey && { kind: 'correction' }),
-      ...(autoCorrect && key === wholeWordKey && { isAutoCorrection: true }),
+      text: applyTypedCase(this.getWord(key), query.buffer),
+      kind: corrections.includes(key) ? 'correction' : this.getKind(key),
+      isAutoCorrection: query.autoCorrect && key === wholeWordKey,
     }));
   }
 
   completeAssamese(prefix: string, previousWord: string | null): Suggestion[] {
     this.builtInWords.setPreviousWord(previousWord);
     const prefixKey = getMatchKey(prefix);
-    const correctionKey = this.findCorrectionKey(prefixKey);
     const keys = [
-      ...(correctionKey === undefined ? [] : [correctionKey]),
+      ...this.findCorrectionKeys(prefixKey),
       ...this.userWords.findByPrefix(prefixKey),
       ...this.builtInWords.findByPrefix(prefixKey),
     ];
@@ -100,7 +95,12 @@ export class DictionarySuggester implements Suggester {
   completeEnglish(prefix: string): Suggestion[] {
     const prefixKey = getMatchKey(prefix);
     const ranking = new Ranking(STRIP_SLOT_COUNT, key => this.isAllowed(key));
-    rankEnglishWords(this.language, prefixKey, ranking);
+    rankEnglishWords(
+      this.language,
+      prefixKey,
+      this.language.weights.englishEditCost,
+      ranking,
+    );
     const keys = [
       ...this.userWords.findByPrefix(prefixKey),
       ...ranking.getKeys(),
@@ -121,10 +121,8 @@ export class DictionarySuggester implements Suggester {
   }
 
   findCorrection(word: string): Suggestion | null {
-    const key = this.findCorrectionKey(getMatchKey(word));
-    return key === undefined
-      ? null
-      : { ...this.createSuggestion(key), kind: 'correction' };
+    const [key] = this.findCorrectionKeys(getMatchKey(word));
+    return key ? { text: this.getWord(key), kind: 'correction' } : null;
   }
 
   suggestConjuncts(consonant: string): Suggestion[] {
@@ -139,27 +137,32 @@ export class DictionarySuggester implements Suggester {
     return !this.hiddenKeys.has(key) && !this.language.corrections.has(key);
   }
 
-  /** A spelling that the user saved is not a misspelling. */
-  private findCorrectionKey(key: string): string | undefined {
+  /** Returns at most one key. A spelling that the user saved is not a misspelling. */
+  private findCorrectionKeys(key: string): string[] {
     const correctionKey = this.language.corrections.get(key);
-    return correctionKey !== undefined &&
-      this.isAllowed(correctionKey) &&
-      this.userWords.getWord(key) === undefined
-      ? correctionKey
-      : undefined;
+    const isSaved = this.userWords.getWord(key) !== undefined;
+    return correctionKey && !isSaved && this.isAllowed(correctionKey)
+      ? [correctionKey]
+      : [];
   }
 
   private createSuggestion(key: string, typedText: string = ''): Suggestion {
-    const { assameseWords, englishWords, displayFormsByKey } = this.language;
-    const userWord = this.userWords.getWord(key);
-    const text = applyTypedCase(
-      userWord ?? displayFormsByKey.get(key) ?? key,
-      typedText,
+    const text = applyTypedCase(this.getWord(key), typedText);
+    return { text, kind: this.getKind(key) };
+  }
+
+  private getWord(key: string): string {
+    return (
+      this.userWords.getWord(key) ??
+      this.language.displayFormsByKey.get(key) ??
+      key
     );
-    if (userWord !== undefined) {
-      return { text, kind: 'user' };
+  }
+
+  private getKind(key: string): SuggestionKind {
+    if (this.userWords.getWord(key) !== undefined) {
+      return 'user';
     }
-    const isListed = assameseWords.hasKey(key) || englishWords.hasKey(key);
-    return { text, kind: isListed ? 'builtIn' : 'generated' };
+    return isListedWord(this.language, key) ? 'builtIn' : 'generated';
   }
 }

@@ -26,21 +26,26 @@ export interface ConjunctEntry {
 
 /** Costs that each kind of match adds. docs/suggestions.md describes them. */
 export interface RankingWeights {
+  frequentWordCostLimit: number;
   completionCost: number;
+  completionLetterCost: number;
+  previewCompletionLetterCost: number;
+  wholeWordBonus: number;
   generatedWordCost: number;
-  previewWordCost: number;
-  previewCompletionCost: number;
+  typoCost: number;
   userWordMargin: number;
   userCompletionMargin: number;
   englishWordCost: number;
   englishLetterCost: number;
   englishCompletionCost: number;
-  editCost: number;
+  englishEditCost: number;
 }
 
 /** The bundled dictionary and models. It is immutable. */
 export interface LanguageData {
   assameseWords: Lexicon;
+  /** Endings that turn a listed Assamese word into an unlisted one. */
+  suffixes: Lexicon;
   englishWords: Lexicon;
   displayFormsByKey: ReadonlyMap<string, string>;
   wordPairs: WordPairData;
@@ -49,6 +54,12 @@ export interface LanguageData {
   conjuncts: readonly ConjunctEntry[];
   spellingModel: SpellingModel;
   weights: RankingWeights;
+}
+
+export function isListedWord(language: LanguageData, key: string): boolean {
+  return (
+    language.assameseWords.hasKey(key) || language.englishWords.hasKey(key)
+  );
 }
 
 export async function loadLanguageData(
@@ -65,6 +76,7 @@ export async function loadLanguageData(
   const displayForms = [...assamese.displayForms, ...english.displayForms];
   return {
     assameseWords: new Lexicon(assamese.lexicon),
+    suffixes: new Lexicon(await readJson('suffixes.json')),
     englishWords: new Lexicon(english.lexicon),
     displayFormsByKey: new Map(
       displayForms.map(word => [getMatchKey(word), word]),

@@ -11,7 +11,7 @@ export interface LexiconData {
 /** The stored cost of a node that ends no word. Word costs are positive. */
 const NO_WORD = 0;
 /** Exceeds every real cost, and sums of it stay within 32 bits. */
-export const INFINITE_COST = 100_000_000;
+const INFINITE_COST = 100_000_000;
 
 /** A set of match keys, each with a cost that is lower for a likelier word. */
 export class Lexicon {
@@ -51,7 +51,7 @@ export class Lexicon {
 
   /** Returns the lowest cost of the words at and below `node`. */
   getBestCost(node: number): number {
-    return node === NO_NODE ? INFINITE_COST : this.bestCosts[node];
+    return this.bestCosts[node];
   }
 
   /** Adds `key` to `ranking` if it is a word. */
@@ -59,11 +59,16 @@ export class Lexicon {
     ranking.add(key, matchCost + this.getWordCost(this.trie.findNode(key)));
   }
 
-  /** Adds the words that are longer than `prefix` and start with it. */
-  rankCompletions(prefix: string, matchCost: number, ranking: Ranking): void {
+  /** Adds the words that continue `prefix` with a letter outside `excludedLetters`. */
+  rankCompletions(
+    prefix: string,
+    matchCost: number,
+    ranking: Ranking,
+    excludedLetters: string = '',
+  ): void {
     const node = this.trie.findNode(prefix);
     if (node !== NO_NODE) {
-      this.rankDescendants(node, prefix, matchCost, ranking);
+      this.rankDescendants(node, prefix, matchCost, ranking, excludedLetters);
     }
   }
 
@@ -73,6 +78,7 @@ export class Lexicon {
     prefix: string,
     matchCost: number,
     ranking: Ranking,
+    excludedLetters: string = '',
   ): void {
     const childLimit = this.trie.getChildLimit(node);
     for (
@@ -80,7 +86,10 @@ export class Lexicon {
       child < childLimit;
       child++
     ) {
-      if (ranking.acceptsCost(matchCost + this.bestCosts[child])) {
+      if (
+        ranking.acceptsCost(matchCost + this.bestCosts[child]) &&
+        !excludedLetters.includes(this.trie.getLabel(child))
+      ) {
         const key = prefix + this.trie.getLabel(child);
         ranking.add(key, matchCost + this.getWordCost(child));
         this.rankDescendants(child, key, matchCost, ranking);

@@ -19,6 +19,7 @@ export interface SpellingModelData {
 }
 
 const BOUNDARY_SYMBOL = 0;
+export const NO_CONTEXT_STATE = ROOT_NODE;
 
 /**
  * A back-off n-gram model of how people spell Assamese in Latin letters. A
@@ -53,9 +54,9 @@ export class SpellingModel {
       : this.data.costs[node];
   }
 
-  /** Returns the cost of ending the word in `state`. */
+  /** Counts half, because the training words are longer than those of running text. */
   getEndCost(state: number): number {
-    return this.getCost(state, BOUNDARY_SYMBOL);
+    return Math.floor(this.getCost(state, BOUNDARY_SYMBOL) / 2);
   }
 
   getNextState(state: number, symbol: number): number {

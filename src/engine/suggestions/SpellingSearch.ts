@@ -1,21 +1,25 @@
+import { Beam, type Hypothesis } from './Beam';
 import type { Lexicon } from './Lexicon';
 import type { SpellingModel } from './SpellingModel';
 import { NO_NODE, ROOT_NODE } from './Trie';
+import { addTypos } from './typos';
 
-/** One Assamese reading of the Latin letters typed so far. */
-export interface Hypothesis {
-  text: string;
-  spellingCost: number;
-  /** `spellingCost` plus the cost of the likeliest word that starts with `text`. */
-  estimatedCost: number;
-  modelState: number;
-  lexiconNode: number;
+export interface SearchOptions {
+  /** With null, the search spells any text. */
+  lexicon: Lexicon | null;
+  beamWidth: number;
+  /** Endings that may follow a word of `lexicon`. */
+  suffixes?: Lexicon;
+  /** Allows extra, missing and wrong letters at this cost each. */
+  typoCost?: number;
 }
 
+const MIN_STEM_LENGTH = 3;
+
 /**
- * A beam search from Latin letters to prefixes of the words in `lexicon`, or to
- * any text when `lexicon` is null. It keeps the beam of each earlier letter, so
- * a new letter costs one step and a backspace none.
+ * A beam search from Latin letters to the beginnings of Assamese words. It keeps
+ * the beam of each earlier letter, so a new letter costs one step and a
+ * backspace none.
  */
 export class SpellingSearch {
   private latin = '';
@@ -23,15 +27,14 @@ export class SpellingSearch {
 
   constructor(
     private readonly model: SpellingModel,
-    private readonly lexicon: Lexicon | null,
-    private readonly beamWidth: number,
+    private readonly options: SearchOptions,
   ) {
     const start: Hypothesis = {
       text: '',
-      spellingCost: 0,
-      estimatedCost: 0,
+      matchCost: 0,
       modelState: model.startState,
-      lexiconNode: ROOT_NODE,
+      lexicon: options.lexicon,
+      node: ROOT_NODE,
     };
     this.beams = [[start]];
   }
@@ -47,54 +50,73 @@ export class SpellingSearch {
     }
     this.beams.splice(sharedLength + 1);
     for (let index = sharedLength; index < latin.length; index++) {
-      this.beams.push(this.extendBeam(this.beams[index], latin[index]));
+      this.beams.push(this.consumeLetter(this.beams[index], latin[index]));
     }
     this.latin = latin;
     return this.beams[latin.length];
   }
 
-  private extendBeam(beam: Hypothesis[], letter: string): Hypothesis[] {
-    const nextBeam: Hypothesis[] = [];
+  private consumeLetter(
+    hypotheses: Hypothesis[],
+    letter: string,
+  ): Hypothesis[] {
+    const { beamWidth, typoCost } = this.options;
+    const beam = new Beam(beamWidth);
     const symbols = this.model.getSymbols(letter);
-    for (const hypothesis of beam) {
+    for (const hypothesis of [
+      ...hypotheses,
+      ...this.startSuffixes(hypotheses),
+    ]) {
       for (const symbol of symbols) {
-        this.addExtension(hypothesis, symbol, nextBeam);
+        this.appendSymbol(hypothesis, symbol, beam);
       }
     }
-    return nextBeam;
+    if (typoCost !== undefined) {
+      addTypos(hypotheses, typoCost, beam);
+    }
+    return beam.hypotheses;
   }
 
-  private addExtension(
-    previous: Hypothesis,
-    symbol: number,
-    beam: Hypothesis[],
-  ): void {
-    const { model, lexicon, beamWidth } = this;
-    const output = model.getOutput(symbol);
-    const lexiconNode =
-      lexicon?.trie.findNode(output, previous.lexiconNode) ?? ROOT_NODE;
-    if (lexiconNode === NO_NODE) {
+  /** A stem's frequency says less about an unlisted form, so half its cost counts. */
+  private startSuffixes(hypotheses: Hypothesis[]): Hypothesis[] {
+    const { lexicon, suffixes } = this.options;
+    if (!lexicon || !suffixes) {
+      return [];
+    }
+    return hypotheses
+      .filter(
+        stem =>
+          stem.lexicon === lexicon &&
+          stem.text.length >= MIN_STEM_LENGTH &&
+          lexicon.isWord(stem.node),
+      )
+      .map(stem => ({
+        ...stem,
+        matchCost:
+          stem.matchCost + Math.floor(lexicon.getWordCost(stem.node) / 2),
+        lexicon: suffixes,
+        node: ROOT_NODE,
+      }));
+  }
+
+  private appendSymbol(previous: Hypothesis, symbol: number, beam: Beam): void {
+    const { lexicon } = previous;
+    const output = this.model.getOutput(symbol);
+    const node = lexicon?.trie.findNode(output, previous.node) ?? ROOT_NODE;
+    if (node === NO_NODE) {
       return;
     }
-    const spellingCost =
-      previous.spellingCost + model.getCost(previous.modelState, symbol);
-    const estimatedCost =
-      spellingCost + (lexicon?.getBestCost(lexiconNode) ?? 0);
-    let index = beam.length;
-    while (index > 0 && beam[index - 1].estimatedCost > estimatedCost) {
-      index--;
-    }
-    if (index < beamWidth) {
-      const text = previous.text + output;
-      const modelState = model.getNextState(previous.modelState, symbol);
-      beam.splice(index, 0, {
-        text,
-        spellingCost,
-        estimatedCost,
+    const matchCost =
+      previous.matchCost + this.model.getCost(previous.modelState, symbol);
+    if (beam.acceptsCost(matchCost + (lexicon?.getBestCost(node) ?? 0))) {
+      const modelState = this.model.getNextState(previous.modelState, symbol);
+      beam.add({
+        text: previous.text + output,
+        matchCost,
         modelState,
-        lexiconNode,
+        lexicon,
+        node,
       });
-      beam.splice(beamWidth);
     }
   }
 }

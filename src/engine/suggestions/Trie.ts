@@ -34,7 +34,8 @@ export class Trie {
     let low = this.firstChildren[node];
     let high = this.firstChildren[node + 1] - 1;
     while (low <= high) {
-      const middle = Math.floor((low + high) / 2);
+      // eslint-disable-next-line no-bitwise -- the innermost loop of every search
+      const middle = (low + high) >> 1;
       const middleCode = this.labels.charCodeAt(middle);
       if (middleCode === labelCode) {
         return middle;

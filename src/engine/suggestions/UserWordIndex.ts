@@ -1,10 +1,11 @@
 import type { UserWord } from '../../words/types';
 import { getMatchKey } from '../text/normalization';
+import type { Hypothesis } from './Beam';
 import type { LanguageData } from './LanguageData';
 import { buildLexiconData, Lexicon } from './Lexicon';
-import { isPreviewPrefix, type PhoneticInput } from './PhoneticMatcher';
+import { type PhoneticInput, rankPreviewCompletions } from './PhoneticInput';
 import { Ranking } from './Ranking';
-import { type Hypothesis, SpellingSearch } from './SpellingSearch';
+import { SpellingSearch } from './SpellingSearch';
 import { STRIP_SLOT_COUNT } from './types';
 
 const BEAM_WIDTH = 12;
@@ -50,11 +51,10 @@ export class UserWordIndex {
     });
     this.words = new Lexicon(buildLexiconData(ranksByKey));
     this.savedSpellings = new Lexicon(buildLexiconData(ranksBySpelling));
-    this.search = new SpellingSearch(
-      language.spellingModel,
-      this.words,
-      BEAM_WIDTH,
-    );
+    this.search = new SpellingSearch(language.spellingModel, {
+      lexicon: this.words,
+      beamWidth: BEAM_WIDTH,
+    });
   }
 
   getWord(key: string): string | undefined {
@@ -62,7 +62,10 @@ export class UserWordIndex {
   }
 
   findByPrefix(prefixKey: string): string[] {
-    return this.findKeys(ranking => this.rankPrefix(prefixKey, ranking));
+    return this.findKeys(ranking => {
+      this.words.rankWord(prefixKey, 0, ranking);
+      this.words.rankCompletions(prefixKey, 0, ranking);
+    });
   }
 
   /** Returns the words that the buffer spells in full. */
@@ -76,9 +79,7 @@ export class UserWordIndex {
       this.rankWholeWords(input, ranking);
       this.savedSpellings.rankCompletions(input.latin, 0, ranking);
       this.words.rankCompletions(input.latin, 0, ranking);
-      if (isPreviewPrefix(input)) {
-        this.words.rankCompletions(input.previewKey, 0, ranking);
-      }
+      rankPreviewCompletions(this.words, input, 0, ranking);
       for (const { text } of this.findReadings(
         input,
         this.language.weights.userCompletionMargin,
@@ -86,11 +87,6 @@ export class UserWordIndex {
         this.words.rankCompletions(text, 0, ranking);
       }
     });
-  }
-
-  private rankPrefix(prefixKey: string, ranking: Ranking): void {
-    this.words.rankWord(prefixKey, 0, ranking);
-    this.words.rankCompletions(prefixKey, 0, ranking);
   }
 
   private rankWholeWords(input: PhoneticInput, ranking: Ranking): void {
@@ -110,8 +106,8 @@ export class UserWordIndex {
     return this.search
       .findHypotheses(input.latin)
       .filter(
-        ({ text, spellingCost }) =>
-          text !== '' && spellingCost <= input.bestSpellingCost + costMargin,
+        ({ text, matchCost }) =>
+          text !== '' && matchCost <= input.bestSpellingCost + costMargin,
       );
   }
 

@@ -1,55 +1,55 @@
 import { APOSTROPHE } from '../text/characters';
 import type { LanguageData } from './LanguageData';
 import type { Ranking } from './Ranking';
-import { NO_NODE, ROOT_NODE, type Trie } from './Trie';
+import { NO_NODE, ROOT_NODE } from './Trie';
 
 /** A shorter text is one edit away from too many words. */
 const MIN_CORRECTED_LENGTH = 3;
 
-/** Lists the texts one edit from `key` that start as some word of `trie` does. */
-function listEdits(trie: Trie, key: string): string[] {
-  const edits: string[] = [];
-  let node = ROOT_NODE;
-  for (let index = 0; index < key.length && node !== NO_NODE; index++) {
-    const head = key.slice(0, index);
-    const tail = key.slice(index + 1);
-    edits.push(
-      head + tail,
-      head + tail.slice(0, 1) + key[index] + tail.slice(1),
-    );
-    for (
-      let child = trie.getFirstChild(node);
-      child < trie.getChildLimit(node);
-      child++
-    ) {
-      const letter = trie.getLabel(child);
-      edits.push(head + letter + tail, head + letter + key[index] + tail);
-    }
-    node = trie.findChild(node, key.charCodeAt(index));
-  }
-  return edits;
-}
-
-/** Adds the English words that start with `key` or are one edit from it. */
+/** Adds the words that start with `key` or are one edit from it. A missing apostrophe is free. */
 export function rankEnglishWords(
   { englishWords, weights }: LanguageData,
   key: string,
+  editCost: number,
   ranking: Ranking,
 ): void {
+  const { trie } = englishWords;
   englishWords.rankWord(key, 0, ranking);
   englishWords.rankCompletions(key, weights.englishCompletionCost, ranking);
-  for (const edit of listEdits(englishWords.trie, key)) {
-    if (edit.replace(APOSTROPHE, '') === key) {
-      englishWords.rankWord(edit, 0, ranking);
-    } else if (key.length >= MIN_CORRECTED_LENGTH) {
-      englishWords.rankWord(edit, weights.editCost, ranking);
+
+  /** Ranks the path to `node` followed by `ending`, if that is a word. */
+  function rankEdit(node: number, ending: string): void {
+    const wordNode = trie.findNode(ending, node);
+    if (!englishWords.isWord(wordNode)) {
+      return;
     }
+    const word = trie.getPath(wordNode);
+    if (word.replace(APOSTROPHE, '') === key) {
+      englishWords.rankWord(word, 0, ranking);
+    } else if (key.length >= MIN_CORRECTED_LENGTH) {
+      englishWords.rankWord(word, editCost, ranking);
+    }
+  }
+
+  let node = ROOT_NODE;
+  for (let index = 0; index < key.length && node !== NO_NODE; index++) {
+    const fromLetter = key.slice(index);
+    const afterLetter = key.slice(index + 1);
+    // Deletion and transposition, then substitution and insertion.
+    rankEdit(node, afterLetter);
+    rankEdit(node, afterLetter.slice(0, 1) + key[index] + afterLetter.slice(1));
+    const childLimit = trie.getChildLimit(node);
+    for (let child = trie.getFirstChild(node); child < childLimit; child++) {
+      rankEdit(child, afterLetter);
+      rankEdit(child, fromLetter);
+    }
+    node = trie.findChild(node, key.charCodeAt(index));
   }
 }
 
 /** Keeps the capitals of `word` and adds those of `typedText`. */
 export function applyTypedCase(word: string, typedText: string): string {
-  if (/^[A-Z]'?[A-Z][A-Z']*$/.test(typedText)) {
+  if (/[A-Z].*[A-Z]/.test(typedText) && !/[a-z]/.test(typedText)) {
     return word.toUpperCase();
   }
   return /^[A-Z]/.test(typedText)

@@ -28,10 +28,11 @@ export interface PhoneticQuery {
 }
 
 export const STRIP_SLOT_COUNT = 3;
+/** On Phonetic, the last slot belongs to the literal. */
+export const PHONETIC_SLOT_COUNT = STRIP_SLOT_COUNT - 1;
 
 /** Each method returns suggestions best first and never returns a hidden word. */
 export interface Suggester {
-  /** Returns at most two words; the third slot belongs to the literal. */
   suggestPhonetic(query: PhoneticQuery): Suggestion[];
   completeAssamese(prefix: string, previousWord: string | null): Suggestion[];
   /** Returns completions and corrections in the letter case of `prefix`. */

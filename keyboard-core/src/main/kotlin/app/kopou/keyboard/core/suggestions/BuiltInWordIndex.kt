@@ -1,31 +1,44 @@
 package app.kopou.keyboard.core.suggestions
 
-import app.kopou.keyboard.core.text.getMatchKey
 import app.kopou.keyboard.core.text.isWellFormedWord
 
+private const val DICTIONARY_BEAM_WIDTH = 24
+private const val NEXT_WORD_BEAM_WIDTH = 6
 private const val GENERATION_BEAM_WIDTH = 6
 
 /** Ranks the words that the user has not saved, and returns their match keys. */
 class BuiltInWordIndex(private val language: LanguageData, private val isAllowed: (key: String) -> Boolean) {
     private val weights: RankingWeights = language.weights
-    private val dictionaryMatcher = PhoneticMatcher(language, language.assameseWords)
-    private val generationSearch = SpellingSearch(language.spellingModel, null, GENERATION_BEAM_WIDTH)
+    private val spellingModel: SpellingModel = language.spellingModel
+    private val assameseWords: Lexicon = language.assameseWords
+    private val dictionaryMatcher = PhoneticMatcher(
+        language,
+        assameseWords,
+        SpellingSearch(
+            spellingModel,
+            SearchOptions(assameseWords, DICTIONARY_BEAM_WIDTH, language.suffixes, weights.typoCost),
+        ),
+    )
+    private val generationSearch = SpellingSearch(spellingModel, SearchOptions(lexicon = null, GENERATION_BEAM_WIDTH))
     private var previousWord: String? = null
     private var matchers: List<PhoneticMatcher> = listOf(dictionaryMatcher)
 
     /** The words that follow [previousWord] become a second, cheaper lexicon. */
     fun setPreviousWord(previousWord: String?) {
         if (previousWord == this.previousWord) return
-        val trie = language.assameseWords.trie
-        val costsByKey = HashMap<String, Int>()
-        val nextWords = language.wordPairs[trie.findNode(getMatchKey(previousWord.orEmpty()))]
-        nextWords?.nodes?.forEachIndexed { index, node -> costsByKey[trie.getPath(node)] = nextWords.costs[index] }
-        matchers = listOf(PhoneticMatcher(language, Lexicon(buildLexiconData(costsByKey))), dictionaryMatcher)
+        val lexicon = buildNextWordLexicon(previousWord.orEmpty())
+        val search = SpellingSearch(spellingModel, SearchOptions(lexicon, NEXT_WORD_BEAM_WIDTH))
+        matchers = listOf(PhoneticMatcher(language, lexicon, search), dictionaryMatcher)
         this.previousWord = previousWord
     }
 
-    fun getBestSpellingCost(latin: String): Int =
-        generationSearch.findHypotheses(latin).firstOrNull()?.spellingCost ?: 0
+    fun getBestSpellingCost(latin: String): Int = generationSearch.findHypotheses(latin).firstOrNull()?.matchCost ?: 0
+
+    /** Returns [key] alone if it is a frequent word, and otherwise nothing. */
+    fun findFrequentWord(key: String): List<String> {
+        val wordCost = assameseWords.getWordCost(assameseWords.trie.findNode(key))
+        return if (wordCost <= weights.frequentWordCostLimit && isAllowed(key)) listOf(key) else emptyList()
+    }
 
     fun findByPrefix(prefixKey: String): List<String> {
         val ranking = Ranking(STRIP_SLOT_COUNT, isAllowed)
@@ -40,31 +53,44 @@ class BuiltInWordIndex(private val language: LanguageData, private val isAllowed
 
     fun findPhoneticMatches(input: PhoneticInput): List<String> {
         val ranking = rankWholeWords(input)
+        val wholeWord = ranking.getCandidates().firstOrNull()
         matchers.forEach { it.rankCompletions(input, ranking) }
         rankBestEnglishWord(input.latin, ranking)
+        // The bonus orders the slots; it never takes one from a completion.
+        if (wholeWord != null && wholeWord.key in ranking.getKeys()) {
+            ranking.add(wholeWord.key, wholeWord.cost - weights.wholeWordBonus)
+        }
         return ranking.getKeys()
     }
 
+    private fun buildNextWordLexicon(previousWord: String): Lexicon {
+        val trie = assameseWords.trie
+        val nextWords = language.wordPairs[trie.findNode(getMatchKey(previousWord))]
+        val costsByKey = HashMap<String, Int>()
+        nextWords?.nodes?.forEachIndexed { index, node -> costsByKey[trie.getPath(node)] = nextWords.costs[index] }
+        return Lexicon(buildLexiconData(costsByKey))
+    }
+
     private fun rankWholeWords(input: PhoneticInput): Ranking {
-        val ranking = Ranking(STRIP_SLOT_COUNT, isAllowed)
+        val ranking = Ranking(PHONETIC_SLOT_COUNT) { key ->
+            isAllowed(key) && (isListedWord(language, key) || isWellFormedWord(key))
+        }
         matchers.forEach { it.rankWholeWords(input, ranking) }
         rankGeneratedWords(input.latin, ranking)
         return ranking
     }
 
     private fun rankGeneratedWords(latin: String, ranking: Ranking) {
-        for (hypothesis in generationSearch.findHypotheses(latin)) {
-            val endCost = language.spellingModel.getEndCost(hypothesis.modelState)
-            val cost = hypothesis.spellingCost + endCost + weights.generatedWordCost
-            if (ranking.acceptsCost(cost) && isWellFormedWord(hypothesis.text)) ranking.add(hypothesis.text, cost)
+        for ((text, matchCost, modelState) in generationSearch.findHypotheses(latin)) {
+            ranking.add(text, matchCost + spellingModel.getEndCost(modelState) + weights.generatedWordCost)
         }
     }
 
+    /** The literal slot already offers an English word that equals the buffer. */
     private fun rankBestEnglishWord(latin: String, ranking: Ranking) {
         val matchCost = weights.englishWordCost + weights.englishLetterCost * latin.length
-        val englishRanking = Ranking(1, isAllowed)
-        language.englishWords.rankWord(latin, matchCost, englishRanking)
-        language.englishWords.rankCompletions(latin, matchCost + weights.englishCompletionCost, englishRanking)
-        englishRanking.getCandidates().forEach { (key, cost) -> ranking.add(key, cost) }
+        val englishRanking = Ranking(1) { key -> key != latin && isAllowed(key) }
+        rankEnglishWords(language, latin, weights.typoCost, englishRanking)
+        for ((key, cost) in englishRanking.getCandidates()) ranking.add(key, matchCost + cost)
     }
 }

@@ -5,8 +5,6 @@ import app.kopou.keyboard.core.model.UserWord
 import app.kopou.keyboard.core.text.detectScript
 import app.kopou.keyboard.core.text.getMatchKey
 
-private const val PHONETIC_SLOT_COUNT = STRIP_SLOT_COUNT - 1
-
 /** Returns the first distinct keys, with [requiredKey] last if it is not among them. */
 private fun fillSlots(keys: List<String>, slotCount: Int, requiredKey: String? = null): List<String> {
     val slots = keys.distinct().take(slotCount)
@@ -26,17 +24,18 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
     override fun suggestPhonetic(query: PhoneticQuery): List<Suggestion> {
         builtInWords.setPreviousWord(query.previousWord)
         val latin = query.buffer.lowercase()
-        val input = PhoneticInput(latin, getMatchKey(query.preview), builtInWords.getBestSpellingCost(latin))
-        val correctionKey = findCorrectionKey(input.previewKey)
-        val wholeWordKey = correctionKey
-            ?: userWords.findWholeWords(input).firstOrNull()
-            ?: if (query.autoCorrect) builtInWords.findWholeWords(input).firstOrNull() else null
-        val keys = listOfNotNull(correctionKey) + userWords.findPhoneticMatches(input) +
-            builtInWords.findPhoneticMatches(input).filter { it != latin }
+        val previewKey = getMatchKey(query.preview)
+        val input = PhoneticInput(latin, previewKey, builtInWords.getBestSpellingCost(latin))
+
+        val corrections = findCorrectionKeys(previewKey)
+        val builtInWholeWords =
+            if (query.autoCorrect) builtInWords.findWholeWords(input) else builtInWords.findFrequentWord(previewKey)
+        val wholeWordKey = (corrections + userWords.findWholeWords(input) + builtInWholeWords).firstOrNull()
+        val keys = corrections + userWords.findPhoneticMatches(input) + builtInWords.findPhoneticMatches(input)
         return fillSlots(keys, PHONETIC_SLOT_COUNT, wholeWordKey).map { key ->
-            val suggestion = createSuggestion(key, query.buffer)
-            suggestion.copy(
-                kind = if (key == correctionKey) SuggestionKind.CORRECTION else suggestion.kind,
+            Suggestion(
+                text = applyTypedCase(getWord(key), query.buffer),
+                kind = if (key in corrections) SuggestionKind.CORRECTION else getKind(key),
                 isAutoCorrection = query.autoCorrect && key == wholeWordKey,
             )
         }
@@ -45,7 +44,7 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
     override fun completeAssamese(prefix: String, previousWord: String?): List<Suggestion> {
         builtInWords.setPreviousWord(previousWord)
         val prefixKey = getMatchKey(prefix)
-        val keys = listOfNotNull(findCorrectionKey(prefixKey)) + userWords.findByPrefix(prefixKey) +
+        val keys = findCorrectionKeys(prefixKey) + userWords.findByPrefix(prefixKey) +
             builtInWords.findByPrefix(prefixKey)
         return fillSlots(keys, STRIP_SLOT_COUNT).map { createSuggestion(it) }
     }
@@ -53,7 +52,7 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
     override fun completeEnglish(prefix: String): List<Suggestion> {
         val prefixKey = getMatchKey(prefix)
         val ranking = Ranking(STRIP_SLOT_COUNT, ::isAllowed)
-        rankEnglishWords(language, prefixKey, ranking)
+        rankEnglishWords(language, prefixKey, language.weights.englishEditCost, ranking)
         val keys = userWords.findByPrefix(prefixKey) + ranking.getKeys()
         return fillSlots(keys, STRIP_SLOT_COUNT).map { createSuggestion(it, prefix) }
     }
@@ -65,7 +64,7 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
     }
 
     override fun findCorrection(word: String): Suggestion? =
-        findCorrectionKey(getMatchKey(word))?.let { createSuggestion(it).copy(kind = SuggestionKind.CORRECTION) }
+        findCorrectionKeys(getMatchKey(word)).firstOrNull()?.let { Suggestion(getWord(it), SuggestionKind.CORRECTION) }
 
     override fun suggestConjuncts(consonant: String): List<Suggestion> = language.conjuncts
         .filter { it.base == consonant }
@@ -75,17 +74,18 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
 
     private fun isAllowed(key: String): Boolean = key !in hiddenKeys && key !in language.corrections
 
-    /** A spelling that the user saved is not a misspelling. */
-    private fun findCorrectionKey(key: String): String? =
-        language.corrections[key]?.takeIf { isAllowed(it) && userWords.getWord(key) == null }
+    /** Returns at most one key. A spelling that the user saved is not a misspelling. */
+    private fun findCorrectionKeys(key: String): List<String> =
+        listOfNotNull(language.corrections[key]?.takeIf { userWords.getWord(key) == null && isAllowed(it) })
 
-    private fun createSuggestion(key: String, typedText: String = ""): Suggestion {
-        val userWord = userWords.getWord(key)
-        val kind = when {
-            userWord != null -> SuggestionKind.USER
-            language.assameseWords.hasKey(key) || language.englishWords.hasKey(key) -> SuggestionKind.BUILT_IN
-            else -> SuggestionKind.GENERATED
-        }
-        return Suggestion(applyTypedCase(userWord ?: language.displayFormsByKey[key] ?: key, typedText), kind)
+    private fun createSuggestion(key: String, typedText: String = ""): Suggestion =
+        Suggestion(applyTypedCase(getWord(key), typedText), getKind(key))
+
+    private fun getWord(key: String): String = userWords.getWord(key) ?: language.displayFormsByKey[key] ?: key
+
+    private fun getKind(key: String): SuggestionKind = when {
+        userWords.getWord(key) != null -> SuggestionKind.USER
+        isListedWord(language, key) -> SuggestionKind.BUILT_IN
+        else -> SuggestionKind.GENERATED
     }
 }

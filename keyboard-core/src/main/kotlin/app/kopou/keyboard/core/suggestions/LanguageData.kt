@@ -19,21 +19,26 @@ class ConjunctEntry(val base: String, val conjunct: String, val rank: Int)
 /** Costs that each kind of match adds. docs/suggestions.md describes them. */
 @Serializable
 class RankingWeights(
+    val frequentWordCostLimit: Int,
     val completionCost: Int,
+    val completionLetterCost: Int,
+    val previewCompletionLetterCost: Int,
+    val wholeWordBonus: Int,
     val generatedWordCost: Int,
-    val previewWordCost: Int,
-    val previewCompletionCost: Int,
+    val typoCost: Int,
     val userWordMargin: Int,
     val userCompletionMargin: Int,
     val englishWordCost: Int,
     val englishLetterCost: Int,
     val englishCompletionCost: Int,
-    val editCost: Int,
+    val englishEditCost: Int,
 )
 
 /** The bundled dictionary and models. It is immutable. */
 data class LanguageData(
     val assameseWords: Lexicon,
+    /** Endings that turn a listed Assamese word into an unlisted one. */
+    val suffixes: Lexicon,
     val englishWords: Lexicon,
     val displayFormsByKey: Map<String, String>,
     /** Indexed by the node of the previous word. */
@@ -45,11 +50,15 @@ data class LanguageData(
     val weights: RankingWeights,
 )
 
+fun isListedWord(language: LanguageData, key: String): Boolean =
+    language.assameseWords.hasKey(key) || language.englishWords.hasKey(key)
+
 fun loadLanguageData(assets: AssetReader): LanguageData {
     val assamese = assets.readJson<WordListData>("assameseWords.json")
     val english = assets.readJson<WordListData>("englishWords.json")
     return LanguageData(
         assameseWords = Lexicon(assamese.lexicon),
+        suffixes = Lexicon(assets.readJson("suffixes.json")),
         englishWords = Lexicon(english.lexicon),
         displayFormsByKey = (assamese.displayForms + english.displayForms).associateBy(::getMatchKey),
         wordPairs = assets.readJson("wordPairs.json"),

@@ -42,16 +42,16 @@ class Lexicon(data: LexiconData) {
         ranking.add(key, matchCost + getWordCost(trie.findNode(key)))
     }
 
-    /** Adds the words that are longer than [prefix] and start with it. */
-    fun rankCompletions(prefix: String, matchCost: Int, ranking: Ranking) {
+    /** Adds the words that continue [prefix] with a letter outside [excludedLetters]. */
+    fun rankCompletions(prefix: String, matchCost: Int, ranking: Ranking, excludedLetters: String = "") {
         val node = trie.findNode(prefix)
-        if (node != NO_NODE) rankDescendants(node, prefix, matchCost, ranking)
+        if (node != NO_NODE) rankDescendants(node, prefix, matchCost, ranking, excludedLetters)
     }
 
     /** Visits only the branches that hold a word which [ranking] would accept. */
-    fun rankDescendants(node: Int, prefix: String, matchCost: Int, ranking: Ranking) {
+    fun rankDescendants(node: Int, prefix: String, matchCost: Int, ranking: Ranking, excludedLetters: String = "") {
         for (child in trie.getFirstChild(node) until trie.getChildLimit(node)) {
-            if (ranking.acceptsCost(matchCost + bestCosts[child])) {
+            if (ranking.acceptsCost(matchCost + bestCosts[child]) && trie.getLabel(child) !in excludedLetters) {
                 val key = prefix + trie.getLabel(child)
                 ranking.add(key, matchCost + getWordCost(child))
                 rankDescendants(child, key, matchCost, ranking)

@@ -20,6 +20,7 @@ class SpellingModelData(
 )
 
 private const val BOUNDARY_SYMBOL = 0
+const val NO_CONTEXT_STATE = ROOT_NODE
 
 /**
  * A back-off n-gram model of how people spell Assamese in Latin letters. A state is the trie node of the longest
@@ -27,10 +28,11 @@ private const val BOUNDARY_SYMBOL = 0
  */
 class SpellingModel(private val data: SpellingModelData) {
     private val trie = Trie(data.labels, data.childCounts)
-    private val symbolsByLetter: Map<String, List<Int>> = data.symbols.indices.groupBy { data.symbols[it].latin }
+    private val symbolsByLetter: Map<String, IntArray> =
+        data.symbols.indices.groupBy { data.symbols[it].latin }.mapValues { it.value.toIntArray() }
     val startState: Int = trie.findChild(ROOT_NODE, BOUNDARY_SYMBOL)
 
-    fun getSymbols(letter: Char): List<Int> = symbolsByLetter[letter.toString()].orEmpty()
+    fun getSymbols(letter: Char): IntArray = symbolsByLetter[letter.toString()] ?: intArrayOf()
 
     fun getOutput(symbol: Int): String = data.symbols[symbol].output
 
@@ -43,8 +45,8 @@ class SpellingModel(private val data: SpellingModelData) {
         }
     }
 
-    /** Returns the cost of ending the word in [state]. */
-    fun getEndCost(state: Int): Int = getCost(state, BOUNDARY_SYMBOL)
+    /** Counts half, because the training words are longer than those of running text. */
+    fun getEndCost(state: Int): Int = getCost(state, BOUNDARY_SYMBOL) / 2
 
     fun getNextState(state: Int, symbol: Int): Int {
         val node = trie.findChild(state, symbol)

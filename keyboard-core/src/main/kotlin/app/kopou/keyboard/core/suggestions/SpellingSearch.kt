@@ -1,57 +1,68 @@
 package app.kopou.keyboard.core.suggestions
 
-/** One Assamese reading of the Latin letters typed so far. */
-class Hypothesis(
-    val text: String,
-    val spellingCost: Int,
-    /** [spellingCost] plus the cost of the likeliest word that starts with [text]. */
-    val estimatedCost: Int,
-    val modelState: Int,
-    val lexiconNode: Int,
+class SearchOptions(
+    /** With null, the search spells any text. */
+    val lexicon: Lexicon?,
+    val beamWidth: Int,
+    /** Endings that may follow a word of [lexicon]. */
+    val suffixes: Lexicon? = null,
+    /** Allows extra, missing and wrong letters at this cost each. */
+    val typoCost: Int? = null,
 )
 
+private const val MIN_STEM_LENGTH = 3
+
 /**
- * A beam search from Latin letters to prefixes of the words in [lexicon], or to any text when [lexicon] is null.
- * It keeps the beam of each earlier letter, so a new letter costs one step and a backspace none.
+ * A beam search from Latin letters to the beginnings of Assamese words. It keeps the beam of each earlier letter,
+ * so a new letter costs one step and a backspace none.
  */
-class SpellingSearch(private val model: SpellingModel, private val lexicon: Lexicon?, private val beamWidth: Int) {
+class SpellingSearch(private val model: SpellingModel, private val options: SearchOptions) {
     private var latin = ""
-    private val beams: MutableList<List<Hypothesis>> = mutableListOf(
-        listOf(Hypothesis(text = "", spellingCost = 0, estimatedCost = 0, model.startState, ROOT_NODE)),
-    )
+    private val beams: MutableList<List<Hypothesis>> =
+        mutableListOf(listOf(Hypothesis(text = "", matchCost = 0, model.startState, options.lexicon, ROOT_NODE)))
 
     /** Returns the readings of lower-case [latin], likeliest first. */
     fun findHypotheses(latin: String): List<Hypothesis> {
         val sharedLength = latin.commonPrefixWith(this.latin).length
         beams.subList(sharedLength + 1, beams.size).clear()
         for (index in sharedLength until latin.length) {
-            beams.add(extendBeam(beams[index], latin[index]))
+            beams.add(consumeLetter(beams[index], latin[index]))
         }
         this.latin = latin
         return beams[latin.length]
     }
 
-    private fun extendBeam(beam: List<Hypothesis>, letter: Char): List<Hypothesis> {
-        val nextBeam = mutableListOf<Hypothesis>()
+    private fun consumeLetter(hypotheses: List<Hypothesis>, letter: Char): List<Hypothesis> {
+        val beam = Beam(options.beamWidth)
         val symbols = model.getSymbols(letter)
-        for (hypothesis in beam) {
-            for (symbol in symbols) addExtension(hypothesis, symbol, nextBeam)
+        for (hypothesis in hypotheses + startSuffixes(hypotheses)) {
+            for (symbol in symbols) appendSymbol(hypothesis, symbol, beam)
         }
-        return nextBeam
+        if (options.typoCost != null) addTypos(hypotheses, options.typoCost, beam)
+        return beam.hypotheses
     }
 
-    private fun addExtension(previous: Hypothesis, symbol: Int, beam: MutableList<Hypothesis>) {
+    /** A stem's frequency says less about an unlisted form, so half its cost counts. */
+    private fun startSuffixes(hypotheses: List<Hypothesis>): List<Hypothesis> {
+        val lexicon = options.lexicon
+        if (lexicon == null || options.suffixes == null) return emptyList()
+        return hypotheses
+            .filter { it.lexicon === lexicon && it.text.length >= MIN_STEM_LENGTH && lexicon.isWord(it.node) }
+            .map { stem ->
+                val matchCost = stem.matchCost + lexicon.getWordCost(stem.node) / 2
+                stem.copy(matchCost = matchCost, lexicon = options.suffixes, node = ROOT_NODE)
+            }
+    }
+
+    private fun appendSymbol(previous: Hypothesis, symbol: Int, beam: Beam) {
+        val lexicon = previous.lexicon
         val output = model.getOutput(symbol)
-        val lexiconNode = lexicon?.trie?.findNode(output, previous.lexiconNode) ?: ROOT_NODE
-        if (lexiconNode == NO_NODE) return
-        val spellingCost = previous.spellingCost + model.getCost(previous.modelState, symbol)
-        val estimatedCost = spellingCost + (lexicon?.getBestCost(lexiconNode) ?: 0)
-        var index = beam.size
-        while (index > 0 && beam[index - 1].estimatedCost > estimatedCost) index--
-        if (index < beamWidth) {
+        val node = lexicon?.trie?.findNode(output, previous.node) ?: ROOT_NODE
+        if (node == NO_NODE) return
+        val matchCost = previous.matchCost + model.getCost(previous.modelState, symbol)
+        if (beam.acceptsCost(matchCost + (lexicon?.getBestCost(node) ?: 0))) {
             val modelState = model.getNextState(previous.modelState, symbol)
-            beam.add(index, Hypothesis(previous.text + output, spellingCost, estimatedCost, modelState, lexiconNode))
-            if (beam.size > beamWidth) beam.removeAt(beamWidth)
+            beam.add(Hypothesis(previous.text + output, matchCost, modelState, lexicon, node))
         }
     }
 }

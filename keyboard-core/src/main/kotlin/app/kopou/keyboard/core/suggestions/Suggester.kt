@@ -25,9 +25,11 @@ data class PhoneticQuery(
 
 const val STRIP_SLOT_COUNT = 3
 
+/** On Phonetic, the last slot belongs to the literal. */
+const val PHONETIC_SLOT_COUNT = STRIP_SLOT_COUNT - 1
+
 /** Each method returns suggestions best first and never returns a hidden word. */
 interface Suggester {
-    /** Returns at most two words; the third slot belongs to the literal. */
     fun suggestPhonetic(query: PhoneticQuery): List<Suggestion>
 
     fun completeAssamese(prefix: String, previousWord: String?): List<Suggestion>

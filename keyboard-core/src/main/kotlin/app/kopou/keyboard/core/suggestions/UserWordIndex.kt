@@ -36,7 +36,7 @@ class UserWordIndex(language: LanguageData, userWords: List<UserWord>) {
         }
         words = Lexicon(buildLexiconData(ranksByKey))
         savedSpellings = Lexicon(buildLexiconData(ranksBySpelling))
-        search = SpellingSearch(language.spellingModel, words, BEAM_WIDTH)
+        search = SpellingSearch(language.spellingModel, SearchOptions(words, BEAM_WIDTH))
     }
 
     fun getWord(key: String): String? = wordsByKey[key]
@@ -54,7 +54,7 @@ class UserWordIndex(language: LanguageData, userWords: List<UserWord>) {
         rankWholeWords(input, ranking)
         savedSpellings.rankCompletions(input.latin, 0, ranking)
         words.rankCompletions(input.latin, 0, ranking)
-        if (isPreviewPrefix(input)) words.rankCompletions(input.previewKey, 0, ranking)
+        rankPreviewCompletions(words, input, 0, ranking)
         findReadings(input, weights.userCompletionMargin).forEach { words.rankCompletions(it.text, 0, ranking) }
     }
 
@@ -68,7 +68,7 @@ class UserWordIndex(language: LanguageData, userWords: List<UserWord>) {
     /** User words precede all others, so only a plausible reading may match one. */
     private fun findReadings(input: PhoneticInput, costMargin: Int): List<Hypothesis> = search
         .findHypotheses(input.latin)
-        .filter { it.text.isNotEmpty() && it.spellingCost <= input.bestSpellingCost + costMargin }
+        .filter { it.text.isNotEmpty() && it.matchCost <= input.bestSpellingCost + costMargin }
 
     private fun findKeys(rankMatches: (Ranking) -> Unit): List<String> {
         // A word can match twice: by its text and by its saved spelling.
