@@ -1,5 +1,6 @@
 package app.kopou.keyboard.core.suggestions
 
+import app.kopou.keyboard.core.text.getMatchKey
 import app.kopou.keyboard.core.text.isWellFormedWord
 
 private const val DICTIONARY_BEAM_WIDTH = 24
