@@ -5,7 +5,7 @@ import type {
   LayoutStatus,
   Unsubscribe,
 } from '../src/native/services';
-import { ListenerSet } from '../src/hooks/ListenerSet';
+import { ListenerSet } from '../src/events/ListenerSet';
 
 const STORAGE_KEY = 'simulatedKeyboardSetup';
 

@@ -1,5 +1,5 @@
 import { LAYOUT_IDS, type LayoutId } from '../src/engine/types';
-import { ListenerSet } from '../src/hooks/ListenerSet';
+import { ListenerSet } from '../src/events/ListenerSet';
 import type {
   ActiveKeyboard,
   KeyboardSetupService,

@@ -1,4 +1,4 @@
-import { ListenerSet } from '../src/hooks/ListenerSet';
+import { ListenerSet } from '../src/events/ListenerSet';
 import type { SharedStore, Unsubscribe } from '../src/native/services';
 
 export class FakeSharedStore implements SharedStore {

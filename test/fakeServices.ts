@@ -1,5 +1,5 @@
 import { generatedAssetReader } from '../scripts/assets/generatedAssets';
-import { ListenerSet } from '../src/hooks/ListenerSet';
+import { ListenerSet } from '../src/events/ListenerSet';
 import { createFakeBackupFileService } from './fakeBackupFileService';
 import { FakeKeyboardSetup } from './FakeKeyboardSetup';
 import { FakeSharedStore } from './FakeSharedStore';

@@ -11,7 +11,7 @@ import {
   tapKeys,
 } from '../support/keyboard';
 
-test('check 3: "namaskaar" and a space on the computer keys give নমস্কাৰ', async ({
+test('acceptance check 3: "namaskaar" and a space on the computer keys give নমস্কাৰ', async ({
   page,
 }) => {
   await openTryIt(page, 'phonetic');
@@ -19,7 +19,7 @@ test('check 3: "namaskaar" and a space on the computer keys give নমস্ক
   await expect(getTryItField(page)).toHaveValue('নমস্কাৰ ');
 });
 
-test('check 4: backspace changes the underlined preview from কা to ক', async ({
+test('acceptance check 4: backspace changes the underlined preview from কা to ক', async ({
   page,
 }) => {
   await openPractice(page);
@@ -31,7 +31,7 @@ test('check 4: backspace changes the underlined preview from কা to ক', asy
   await expect(preview).toHaveCSS('text-decoration-line', 'underline');
 });
 
-test('check 5: a conjunct from the strip replaces its consonant', async ({
+test('acceptance check 5: a conjunct from the strip replaces its consonant', async ({
   page,
 }) => {
   await openTryIt(page, 'simple');
@@ -42,7 +42,9 @@ test('check 5: a conjunct from the strip replaces its consonant', async ({
 });
 
 for (const layout of ['phonetic', 'simple', 'old']) {
-  test(`check 6: As/En types English on ${layout}`, async ({ page }) => {
+  test(`acceptance check 6: As/En types English on ${layout}`, async ({
+    page,
+  }) => {
     await openTryIt(page, layout);
     await tapKeys(page, ['mode', ...'hello']);
     await expect(getTryItField(page)).toHaveValue('hello');
@@ -55,7 +57,7 @@ for (const [word, latin] of [
   ['ৰঙালী', 'rongali'],
   ['জিলমিলিকা', 'jilu'],
 ]) {
-  test(`check 7: the added word ${word} is the first suggestion`, async ({
+  test(`acceptance check 7: the added word ${word} is the first suggestion`, async ({
     page,
   }) => {
     await openTryIt(page, 'phonetic');
@@ -76,7 +78,7 @@ for (const [word, latin] of [
   });
 }
 
-test('check 9: a hidden suggestion moves to Hidden built-in words', async ({
+test('acceptance check 9: a hidden suggestion moves to Hidden built-in words', async ({
   page,
 }) => {
   await openTryIt(page, 'phonetic');
@@ -93,7 +95,7 @@ test('check 9: a hidden suggestion moves to Hidden built-in words', async ({
   ).toBeVisible();
 });
 
-test('check 12: typing and suggestions work offline', async ({
+test('acceptance check 12: typing and suggestions work offline', async ({
   page,
   context,
 }) => {

@@ -1,18 +1,14 @@
 import { hidden, words } from '../../__tests__/fixtures/store/version1.json';
 import { createUserWords } from '../../test/sampleWords';
-import { openApp, openScreen, readStoredValue } from '../support/app';
+import { readStoredValue } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import {
   dragRow,
   getButton,
   getWordField,
   getWordRows,
+  openMyWords,
 } from '../support/words';
-
-async function openMyWords(page, storedValues = {}) {
-  await openApp(page, storedValues);
-  await openScreen(page, 'My words');
-}
 
 async function addWord(page, word) {
   await getButton(page, 'Add').click();

@@ -1,6 +1,5 @@
 import { hidden } from '../../__tests__/fixtures/store/version1.json';
 import { createUserWord, createUserWords } from '../../test/sampleWords';
-import { openApp, openScreen } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { captureScreenshots } from '../support/screenshots';
 import {
@@ -8,6 +7,7 @@ import {
   getButton,
   getWordField,
   getWordRows,
+  openMyWords,
 } from '../support/words';
 
 const words = [
@@ -25,11 +25,6 @@ const longestWord = createUserWord({
   latin: 'brahmaputra'.repeat(7),
   useCount: 123456,
 });
-
-async function openMyWords(page, storedValues = {}) {
-  await openApp(page, storedValues);
-  await openScreen(page, 'My words');
-}
 
 function openHiddenTab(page) {
   return page.getByRole('tab', { name: 'Hidden built-in words' }).click();

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { openApp, openScreen } from './app';
 
 /** The stored state of the stand-in system after `layout` has been set up. */
-export function createSetupState(layout: string) {
+function createSetupState(layout: string) {
   return {
     simulatedKeyboardSetup: { enabledLayouts: [layout], defaultLayout: layout },
   };

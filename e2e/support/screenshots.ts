@@ -5,6 +5,7 @@ const OUTPUT_DIRECTORY = 'screenshots/app';
 const VIEWPORTS = {
   tablet: { width: 1280, height: 800 },
   landscape: { width: 780, height: 360 },
+  narrow: { width: 320, height: 640 },
   phone: { width: 360, height: 780 },
 };
 /** For example `SCREENSHOT_VARIANTS='phone-light|tablet-dark-as'`. */

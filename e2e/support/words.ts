@@ -1,4 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
+import { openApp, openScreen } from './app';
+
+export async function openMyWords(
+  page: Page,
+  storedValues: Record<string, unknown> = {},
+): Promise<void> {
+  await openApp(page, storedValues);
+  await openScreen(page, 'My words');
+}
 
 export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });

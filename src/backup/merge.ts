@@ -3,7 +3,7 @@ import { getNextId, MAX_USER_WORD_COUNT } from '../words/UserWordRepository';
 import type { HiddenWord, UserWord, WordRecord } from '../words/types';
 
 /** The three counts add up to the number of incoming records. */
-export interface MergeResult {
+interface MergeResult {
   words: UserWord[];
   newCount: number;
   duplicateCount: number;

@@ -23,7 +23,7 @@ export type BackupParseError =
   | 'wrongVersion'
   | 'invalidLists';
 
-export type BackupParseResult =
+type BackupParseResult =
   | { status: 'parsed'; backup: Backup }
   | { status: BackupParseError };
 

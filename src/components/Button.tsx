@@ -29,7 +29,7 @@ const LABEL_COLORS = {
   onSuccess: 'successFill',
 } satisfies Record<string, ColorName>;
 
-export type ButtonVariant = keyof typeof LABEL_COLORS;
+type ButtonVariant = keyof typeof LABEL_COLORS;
 
 interface ButtonProps extends LabeledAction {
   variant?: ButtonVariant;

@@ -3,9 +3,9 @@ import {
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../styles/tokens';
-import type { StyleProp, TextStyle } from 'react-native';
 
 export type IconName = IoniconsIconName;
 

@@ -5,15 +5,11 @@ import { RADII, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
-export interface SegmentOption<T> {
-  value: T;
-  label: string;
-}
-
-interface SegmentedControlProps<T> {
+interface SegmentedControlProps<T extends string> {
   /** The spoken name of the group. */
   label: string;
-  options: readonly SegmentOption<T>[];
+  /** Labels by value, in display order. */
+  optionLabels: Record<T, string>;
   value: T;
   onChange(value: NoInfer<T>): void;
   /** `tab` switches between views; `radio` chooses a value. */
@@ -23,7 +19,7 @@ interface SegmentedControlProps<T> {
 
 export function SegmentedControl<T extends string>({
   label,
-  options,
+  optionLabels,
   value,
   onChange,
   role = 'radio',
@@ -36,16 +32,16 @@ export function SegmentedControl<T extends string>({
       aria-label={label}
       style={[styles.track, style]}
     >
-      {options.map(option => {
-        const isSelected = option.value === value;
+      {(Object.keys(optionLabels) as T[]).map(option => {
+        const isSelected = option === value;
         return (
           <TouchTarget
-            key={option.value}
+            key={option}
             role={role}
-            aria-label={option.label}
+            aria-label={optionLabels[option]}
             aria-checked={role === 'radio' ? isSelected : undefined}
             aria-selected={role === 'tab' ? isSelected : undefined}
-            onPress={() => onChange(option.value)}
+            onPress={() => onChange(option)}
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -54,7 +50,7 @@ export function SegmentedControl<T extends string>({
                 color={isSelected ? 'onPrimary' : 'secondaryText'}
                 style={styles.label}
               >
-                {option.label}
+                {optionLabels[option]}
               </AppText>
             </View>
           </TouchTarget>

@@ -1,16 +1,16 @@
 import {
   createContext,
+  useCallback,
   useSyncExternalStore,
   type PropsWithChildren,
   type ReactElement,
-  useCallback,
 } from 'react';
-import { selectLanguage, type Language } from '../localization/language';
+import { selectLanguage, type AppLanguage } from '../localization/language';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 import { useRequiredContext } from './useRequiredContext';
 
-const LanguageContext = createContext<Language | null>(null);
+const LanguageContext = createContext<AppLanguage | null>(null);
 
 export function LanguageProvider({
   children,
@@ -31,6 +31,6 @@ export function LanguageProvider({
   );
 }
 
-export function useLanguage(): Language {
+export function useLanguage(): AppLanguage {
   return useRequiredContext(LanguageContext);
 }

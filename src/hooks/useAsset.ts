@@ -1,11 +1,11 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { AssetReader } from '../engine/types';
-import { ListenerSet } from './ListenerSet';
+import { ListenerSet } from '../events/ListenerSet';
 
 type AssetLoader<T> = (assets: AssetReader) => Promise<T>;
 
-export type AssetState<T> =
+type AssetState<T> =
   | { status: 'loading'; value?: undefined }
   | { status: 'error'; value?: undefined; retry(): void }
   | { status: 'ready'; value: T };

@@ -16,7 +16,7 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
       try {
         new SettingsRepository(store).updateSettings(changes);
       } catch {
-        showToast({ message: strings.settingNotSaved });
+        showToast({ message: strings.saveFailed });
       }
     },
     [store, showToast, strings],

@@ -51,7 +51,7 @@ export type PageId = (typeof PAGE_IDS)[number];
 
 /** Selects the bottom row. `inApp` is `text` without the emoji keys. */
 export const PAGE_VARIANTS = ['text', 'email', 'uri', 'inApp'] as const;
-export type PageVariant = (typeof PAGE_VARIANTS)[number];
+type PageVariant = (typeof PAGE_VARIANTS)[number];
 
 export const KEYPAD_IDS = ['number', 'phone', 'date'] as const;
 export type KeypadId = (typeof KEYPAD_IDS)[number];

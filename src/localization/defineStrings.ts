@@ -1,6 +1,6 @@
-import type { Language } from './language';
+import type { AppLanguage } from './language';
 
-export type StringTable<T> = Record<Language, T>;
+export type StringTable<T> = Record<AppLanguage, T>;
 
 /** The English table sets the shape, so a missing translation is a type error. */
 export function defineStrings<T>(table: {

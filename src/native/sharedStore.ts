@@ -1,5 +1,5 @@
 import { createMMKV } from 'react-native-mmkv';
-import { ListenerSet } from '../hooks/ListenerSet';
+import { ListenerSet } from '../events/ListenerSet';
 import NativeKeyboardSetup from './NativeKeyboardSetup';
 import type { SharedStore } from './services';
 

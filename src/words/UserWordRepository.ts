@@ -17,7 +17,7 @@ export const MAX_USER_WORD_COUNT = 5000;
 /** The keyboard reads the count as a 32-bit integer. */
 export const MAX_USE_COUNT = 2 ** 31 - 1;
 
-export type InsertionError = 'duplicate' | 'listFull';
+type InsertionError = 'duplicate' | 'listFull';
 export type WordChangeError = WordError | LatinError | InsertionError;
 
 const userWordsSchema = z.array(

@@ -98,7 +98,7 @@ describe('keys', () => {
 
 describe('strip', () => {
   test.each([{ word: 'ৰঙালী', latin: 'rongali', script: 'as' }, UNLISTED_WORD])(
-    'check 7: the added word $word is the first suggestion',
+    'acceptance check 7: the added word $word is the first suggestion',
     async draft => {
       const { userWords } = await renderKeyboard();
       userWords.addWord(draft);
@@ -115,7 +115,7 @@ describe('strip', () => {
     expect(userWords.readWords().items).toMatchObject([{ useCount: 1 }]);
   });
 
-  test('check 9: a hidden word leaves the strip and is stored', async () => {
+  test('acceptance check 9: a hidden word leaves the strip and is stored', async () => {
     const { hiddenWords } = await renderKeyboard();
     tapKeys('mai');
     chooseFromHoldMenu('মই', 'Hide word');

@@ -24,7 +24,7 @@ function renderWithStatus(enabledLayouts, defaultLayout?) {
   return renderApp(services);
 }
 
-test('check 1: a fresh install shows no layout as enabled or default', async () => {
+test('acceptance check 1: a fresh install shows no layout as enabled or default', async () => {
   await renderApp();
   expect(['phonetic', 'simple', 'old'].map(getCardStates)).toEqual([
     NOT_SET_UP,
@@ -34,7 +34,7 @@ test('check 1: a fresh install shows no layout as enabled or default', async () 
   expect(screen.getByText(/^Step 1 of 2/)).toBeOnTheScreen();
 });
 
-test('check 2: returning with Phonetic as the default shows that setup is done', async () => {
+test('acceptance check 2: returning with Phonetic as the default shows that setup is done', async () => {
   const { keyboardSetup } = await renderApp();
   keyboardSetup.setStatus(['phonetic'], 'phonetic');
   await returnToApp();

@@ -11,7 +11,7 @@ import type { Suggestion } from '../../engine/suggestions/types';
 import { APOSTROPHE } from '../../engine/text/characters';
 import type { Transliterator } from '../../engine/transliteration/Transliterator';
 import type { LayoutId, Script } from '../../engine/types';
-import { ListenerSet } from '../../hooks/ListenerSet';
+import { ListenerSet } from '../../events/ListenerSet';
 import type { Key, PageId } from '../../keyboard/types';
 import type { Settings } from '../../settings/settings';
 import type { WordRepositories } from '../../words/repositories';

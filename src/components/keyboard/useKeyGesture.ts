@@ -7,7 +7,7 @@ import type { Key } from '../../keyboard/types';
 import { clampValue, isInRightHalf, type PositionedKey } from './geometry';
 import { useKeyboardStyle } from './keyboardStyle';
 
-export interface KeyTouch {
+interface KeyTouch {
   startX: number;
   /** The selected alternative, or null before the long press. */
   alternativeIndex: number | null;

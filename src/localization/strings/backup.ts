@@ -12,9 +12,9 @@ function formatAssameseWords(count: number): string {
 
 export const exportStrings = defineStrings({
   en: {
-    title: (count: number): string =>
+    formatTitle: (count: number): string =>
       count === 0 ? 'Back up' : `Back up ${formatEnglishWords(count)}`,
-    lastExport: (timestamp: string) =>
+    formatLastExport: (timestamp: string) =>
       `Last export: ${formatDate(timestamp, 'en')}`,
     neverExported: 'Not exported yet',
     export: 'Export',
@@ -33,9 +33,10 @@ export const exportStrings = defineStrings({
     unreadable: 'Import a backup to get them back.',
   },
   as: {
-    title: count =>
+    formatTitle: count =>
       count === 0 ? 'বেকআপ লওক' : `${formatAssameseWords(count)}ৰ বেকআপ লওক`,
-    lastExport: timestamp => `শেষ ৰপ্তানি: ${formatDate(timestamp, 'as')}`,
+    formatLastExport: timestamp =>
+      `শেষ ৰপ্তানি: ${formatDate(timestamp, 'as')}`,
     neverExported: 'এতিয়ালৈকে ৰপ্তানি কৰা নাই',
     export: 'ৰপ্তানি কৰক',
     saveToFile: 'ফাইলত সাঁচক',
@@ -73,7 +74,7 @@ export const importStrings = defineStrings({
     writeFailedTitle: 'Could not import',
     writeFailed: 'Your words have not changed. Free some space and try again.',
     importedTitles: { merge: 'Backup merged', replace: 'Words replaced' },
-    addedWords: (count: number): string =>
+    formatAddedWords: (count: number): string =>
       count === 0
         ? 'No new words were added.'
         : `Added ${formatEnglishWords(count)}.`,
@@ -99,7 +100,7 @@ export const importStrings = defineStrings({
     writeFailed:
       'আপোনাৰ শব্দবোৰ সলনি হোৱা নাই। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।',
     importedTitles: { merge: "বেকআপ মিলোৱা হ'ল", replace: "শব্দবোৰ সলোৱা হ'ল" },
-    addedWords: count =>
+    formatAddedWords: count =>
       count === 0
         ? "কোনো নতুন শব্দ যোগ নহ'ল।"
         : `${formatAssameseWords(count)} যোগ হ'ল।`,
@@ -111,47 +112,50 @@ export const importStrings = defineStrings({
 export const importPreviewStrings = defineStrings({
   en: {
     title: 'Import this backup?',
-    exportedOn: (timestamp: string) =>
+    formatExportDate: (timestamp: string) =>
       `Exported on ${formatDate(timestamp, 'en')}`,
     newWords: 'New words',
     duplicates: 'Duplicates',
     hidden: 'Hidden',
-    skipped: (count: number) =>
+    formatSkipped: (count: number) =>
       `${formatEnglishCount(count, 'invalid word')} will be skipped.`,
-    mergeOverLimit: (count: number) =>
+    formatMergeOverLimit: (count: number) =>
       `Merge leaves out ${formatEnglishWords(
         count,
       )}, the least used in the file.`,
-    replaceOverLimit: (count: number) =>
+    formatReplaceOverLimit: (count: number) =>
       `Replace leaves out ${formatEnglishWords(count)}.`,
     nothingUsable: 'This file has nothing to import.',
-    modeHelp: (count: number) =>
+    formatModeHelp: (count: number) =>
       `Merge keeps your ${formatEnglishWords(count)}. Replace removes ${
         count === 1 ? 'it' : 'them'
       } first.`,
-    hiddenModeHelp: (count: number) =>
+    formatHiddenModeHelp: (count: number) =>
       `Replace clears your ${formatEnglishCount(count, 'hidden word')}.`,
     merge: 'Merge',
     replace: 'Replace',
   },
   as: {
     title: 'এই বেকআপ আমদানি কৰিবনে?',
-    exportedOn: timestamp => `ৰপ্তানিৰ তাৰিখ: ${formatDate(timestamp, 'as')}`,
+    formatExportDate: timestamp =>
+      `ৰপ্তানিৰ তাৰিখ: ${formatDate(timestamp, 'as')}`,
     newWords: 'নতুন শব্দ',
     duplicates: 'একে শব্দ',
     hidden: 'লুকুওৱা',
-    skipped: count => `${formatAssameseCount(count, 'অশুদ্ধ শব্দ')} বাদ পৰিব।`,
-    mergeOverLimit: count =>
+    formatSkipped: count =>
+      `${formatAssameseCount(count, 'অশুদ্ধ শব্দ')} বাদ পৰিব।`,
+    formatMergeOverLimit: count =>
       `মিলালে ফাইলটোৰ আটাইতকৈ কম ব্যৱহৃত ${formatAssameseWords(
         count,
       )} বাদ পৰিব।`,
-    replaceOverLimit: count => `সলালে ${formatAssameseWords(count)} বাদ পৰিব।`,
+    formatReplaceOverLimit: count =>
+      `সলালে ${formatAssameseWords(count)} বাদ পৰিব।`,
     nothingUsable: 'এই ফাইলত আমদানি কৰিবলগীয়া একো নাই।',
-    modeHelp: count =>
+    formatModeHelp: count =>
       `মিলালে আপোনাৰ ${formatAssameseWords(
         count,
       )} থাকিব। সলালে সেইখিনি প্ৰথমে মচ খাব।`,
-    hiddenModeHelp: count =>
+    formatHiddenModeHelp: count =>
       `সলালে লুকুওৱা তালিকাৰ ${formatAssameseWords(count)} আঁতৰিব।`,
     merge: 'মিলাওক',
     replace: 'সলাওক',

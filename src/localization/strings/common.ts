@@ -7,8 +7,7 @@ export const commonStrings = defineStrings({
     loading: 'Loading…',
     openSetup: 'Open Setup',
     tryAgain: 'Try again',
-    settingNotSaved:
-      'Could not save the change. Free some space and try again.',
+    saveFailed: 'Could not save the change. Free some space and try again.',
     layoutNames: { phonetic: 'Phonetic', simple: 'Simple', old: 'Old' },
     scriptTags: { as: 'As', en: 'En' },
     digits: '0123456789',
@@ -33,8 +32,7 @@ export const commonStrings = defineStrings({
     loading: "ল'ড হৈ আছে…",
     openSetup: 'ছেটআপ খোলক',
     tryAgain: 'পুনৰ চেষ্টা কৰক',
-    settingNotSaved:
-      "সলনিটো সাঁচিব পৰা নগ'ল। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।",
+    saveFailed: "সলনিটো সাঁচিব পৰা নগ'ল। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।",
     layoutNames: { phonetic: 'ধ্বনিভিত্তিক', simple: 'সৰল', old: 'পুৰণি' },
     scriptTags: { as: 'As', en: 'En' },
     digits: '০১২৩৪৫৬৭৮৯',

@@ -14,16 +14,16 @@ export function formatAssameseCount(count: number, noun: string): string {
 
 export const wordsStrings = defineStrings({
   en: {
-    tabs: 'Word lists',
-    userWordsTab: 'My words',
-    hiddenWordsTab: 'Hidden built-in words',
-    search: (count: number) => `Search ${formatEnglishCount(count, 'word')}`,
+    tabsLabel: 'Word lists',
+    tabs: { user: 'My words', hidden: 'Hidden built-in words' },
+    formatSearchLabel: (count: number) =>
+      `Search ${formatEnglishCount(count, 'word')}`,
     add: 'Add',
     delete: 'Delete',
     undo: 'Undo',
     restore: 'Restore',
-    restoreWord: (word: string) => `Restore ${word}`,
-    usage: (count: number): string =>
+    formatRestoreLabel: (word: string) => `Restore ${word}`,
+    formatUsage: (count: number): string =>
       count === 0
         ? 'Not used yet'
         : `Used ${formatEnglishCount(count, 'time')}`,
@@ -45,22 +45,20 @@ export const wordsStrings = defineStrings({
     unreadableHidden:
       'They may be suggested again. Restore a backup, or hide a word to start a new list.',
     openBackup: 'Restore a backup',
-    saved: (word: string) => `Saved ${word}`,
-    deleted: (word: string) => `Deleted ${word}`,
-    restored: (word: string) => `Restored ${word}`,
-    writeFailed: 'Could not save the change. Free some space and try again.',
+    formatSaved: (word: string) => `Saved ${word}`,
+    formatDeleted: (word: string) => `Deleted ${word}`,
+    formatRestored: (word: string) => `Restored ${word}`,
   },
   as: {
-    tabs: 'শব্দৰ তালিকা',
-    userWordsTab: 'মোৰ শব্দ',
-    hiddenWordsTab: 'লুকুওৱা শব্দ',
-    search: count => `${formatAssameseCount(count, 'শব্দত')} বিচাৰক`,
+    tabsLabel: 'শব্দৰ তালিকা',
+    tabs: { user: 'মোৰ শব্দ', hidden: 'লুকুওৱা শব্দ' },
+    formatSearchLabel: count => `${formatAssameseCount(count, 'শব্দত')} বিচাৰক`,
     add: 'যোগ কৰক',
     delete: 'মচক',
     undo: 'আনডু কৰক',
     restore: 'ঘূৰাই আনক',
-    restoreWord: word => `${word} ঘূৰাই আনক`,
-    usage: count =>
+    formatRestoreLabel: word => `${word} ঘূৰাই আনক`,
+    formatUsage: count =>
       count === 0
         ? 'ব্যৱহাৰ হোৱা নাই'
         : `${formatNumber(count, 'as')} বাৰ ব্যৱহৃত`,
@@ -83,10 +81,9 @@ export const wordsStrings = defineStrings({
     unreadableHidden:
       'সেইবোৰ আকৌ পৰামৰ্শত ওলাব পাৰে। বেকআপ পুনৰুদ্ধাৰ কৰক, বা এটা শব্দ লুকুৱাই নতুন তালিকা আৰম্ভ কৰক।',
     openBackup: 'বেকআপ পুনৰুদ্ধাৰ কৰক',
-    saved: word => `${word} সাঁচি থোৱা হ'ল`,
-    deleted: word => `${word} মচা হ'ল`,
-    restored: word => `${word} ঘূৰাই অনা হ'ল`,
-    writeFailed: "সলনিটো সাঁচিব পৰা নগ'ল। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।",
+    formatSaved: word => `${word} সাঁচি থোৱা হ'ল`,
+    formatDeleted: word => `${word} মচা হ'ল`,
+    formatRestored: word => `${word} ঘূৰাই অনা হ'ল`,
   },
 });
 
@@ -99,7 +96,7 @@ export const wordSheetStrings = defineStrings({
     scriptNames: { as: 'Assamese', en: 'English' },
     latin: 'Latin spelling (optional)',
     latinHint: 'The letters you type on Phonetic to reach this word.',
-    schemeHint: (spelling: string) =>
+    formatSchemeHint: (spelling: string) =>
       `On Phonetic, “${spelling}” already gives this word.`,
     save: 'Save',
     discardQuestion: 'Discard what you typed?',
@@ -126,7 +123,7 @@ export const wordSheetStrings = defineStrings({
     scriptNames: { as: 'অসমীয়া', en: 'ইংৰাজী' },
     latin: 'লেটিন বানান (ঐচ্ছিক)',
     latinHint: 'এই শব্দটো পাবলৈ আপুনি লিখা লেটিন আখৰকেইটা।',
-    schemeHint: spelling => `“${spelling}” লিখিলে এই শব্দটো এনেয়েও পাব।`,
+    formatSchemeHint: spelling => `“${spelling}” লিখিলে এই শব্দটো এনেয়েও পাব।`,
     save: 'সাঁচক',
     discardQuestion: 'লিখাখিনি বাদ দিবনে?',
     discard: 'বাদ দিয়ক',

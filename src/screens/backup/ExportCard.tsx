@@ -31,10 +31,10 @@ export function ExportCard(): ReactElement {
       <CardHeader
         icon="share-social"
         tint="blue"
-        title={strings.title(words.length)}
+        title={strings.formatTitle(words.length)}
         subtitle={
           lastExportAt
-            ? strings.lastExport(lastExportAt)
+            ? strings.formatLastExport(lastExportAt)
             : strings.neverExported
         }
       />

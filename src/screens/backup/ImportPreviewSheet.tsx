@@ -34,19 +34,21 @@ export function ImportPreviewSheet({
     hasUsableEntries,
   } = preview;
   const overLimitMessage = joinSentences([
-    overLimitCount.merge > 0 && strings.mergeOverLimit(overLimitCount.merge),
+    overLimitCount.merge > 0 &&
+      strings.formatMergeOverLimit(overLimitCount.merge),
     overLimitCount.replace > 0 &&
-      strings.replaceOverLimit(overLimitCount.replace),
+      strings.formatReplaceOverLimit(overLimitCount.replace),
   ]);
   const modeHelp = joinSentences([
-    existingWordCount > 0 && strings.modeHelp(existingWordCount),
-    existingHiddenCount > 0 && strings.hiddenModeHelp(existingHiddenCount),
+    existingWordCount > 0 && strings.formatModeHelp(existingWordCount),
+    existingHiddenCount > 0 &&
+      strings.formatHiddenModeHelp(existingHiddenCount),
   ]);
 
   return (
     <BottomSheet
       title={strings.title}
-      subtitle={exportedAt ? strings.exportedOn(exportedAt) : undefined}
+      subtitle={exportedAt ? strings.formatExportDate(exportedAt) : undefined}
       onClose={onClose}
     >
       <View style={styles.tiles}>
@@ -57,7 +59,7 @@ export function ImportPreviewSheet({
       {preview.skippedCount > 0 && (
         <Notice
           tone="warning"
-          message={strings.skipped(preview.skippedCount)}
+          message={strings.formatSkipped(preview.skippedCount)}
         />
       )}
       {overLimitMessage !== '' && (

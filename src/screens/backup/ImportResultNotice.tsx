@@ -49,7 +49,7 @@ export function ImportResultNotice({
         <Notice
           tone="success"
           title={strings.importedTitles[state.mode]}
-          message={strings.addedWords(state.newCount)}
+          message={strings.formatAddedWords(state.newCount)}
           action={
             state.mode === 'replace'
               ? { label: undo, onPress: onUndo }

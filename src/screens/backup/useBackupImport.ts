@@ -17,7 +17,7 @@ import { useToast } from '../../context/ToastContext';
 import { useStrings } from '../../hooks/useStrings';
 import { useWordRepositories } from '../../hooks/useWordRepositories';
 import { importStrings } from '../../localization/strings/backup';
-import { wordsStrings } from '../../localization/strings/words';
+import { commonStrings } from '../../localization/strings/common';
 import type { PickedFile } from '../../native/services';
 import type { WordRepositories } from '../../words/repositories';
 import type { WordLists } from '../../words/types';
@@ -44,7 +44,7 @@ interface BackupImport {
 
 export function useBackupImport(): BackupImport {
   const { undone } = useStrings(importStrings);
-  const { writeFailed } = useStrings(wordsStrings);
+  const { saveFailed } = useStrings(commonStrings);
   const { backupFiles } = useServices();
   const repositories = useWordRepositories();
   const { showToast } = useToast();
@@ -90,7 +90,7 @@ export function useBackupImport(): BackupImport {
       setState({ status: 'idle' });
       showToast({ message: undone });
     } catch {
-      showToast({ message: writeFailed });
+      showToast({ message: saveFailed });
     }
   }
 

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BrandHeader } from '../../components/BrandHeader';
 import { Card } from '../../components/Card';
@@ -7,7 +8,6 @@ import { Divider } from '../../components/Divider';
 import { useServices } from '../../context/ServicesContext';
 import { useStrings } from '../../hooks/useStrings';
 import { helpStrings } from '../../localization/strings/help';
-import { View } from 'react-native';
 import { CREDITS } from './credits';
 
 export function AboutTab(): ReactElement {

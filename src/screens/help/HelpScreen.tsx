@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { listOptions } from '../../components/listOptions';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -22,7 +21,7 @@ export function HelpScreen(): ReactElement {
         <SegmentedControl
           role="tab"
           label={strings.tabsLabel}
-          options={listOptions(strings.tabs)}
+          optionLabels={strings.tabs}
           value={tab}
           onChange={setTab}
         />

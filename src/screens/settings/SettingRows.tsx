@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
-import { listOptions } from '../../components/listOptions';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchIndicator } from '../../components/SwitchIndicator';
 import { TouchTarget } from '../../components/TouchTarget';
@@ -104,7 +103,7 @@ export function ChoiceSetting<Name extends ChoiceName>({
         trailing={
           <SegmentedControl
             label={title}
-            options={listOptions(optionLabels)}
+            optionLabels={optionLabels}
             value={value}
             onChange={newValue => updateSettings({ [name]: newValue })}
             style={isWide && [styles.wideControl, { flexBasis }]}

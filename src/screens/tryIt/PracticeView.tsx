@@ -5,7 +5,6 @@ import { EditorText } from '../../components/keyboard/EditorText';
 import { InAppKeyboard } from '../../components/keyboard/InAppKeyboard';
 import type { TypingAssets } from '../../components/keyboard/TypingAssetsLoader';
 import { usePracticeKeyboard } from '../../components/keyboard/usePracticeKeyboard';
-import { listOptions } from '../../components/listOptions';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFormFactor } from '../../hooks/useFormFactor';
@@ -35,7 +34,7 @@ export function PracticeView({ assets }: PracticeViewProps): ReactElement {
   const layoutChoice = (
     <SegmentedControl
       label={strings.layoutChoice}
-      options={listOptions(layoutNames)}
+      optionLabels={layoutNames}
       value={layout}
       onChange={selectLayout}
     />

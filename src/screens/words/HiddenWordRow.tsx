@@ -25,7 +25,7 @@ export function HiddenWordRow({
             variant="text"
             icon="arrow-undo"
             label={strings.restore}
-            accessibilityLabel={strings.restoreWord(word)}
+            accessibilityLabel={strings.formatRestoreLabel(word)}
             onPress={() => onRestore(word)}
           />
         }

@@ -34,7 +34,7 @@ function SwipeableWordRow({
   const scriptTag = useStrings(commonStrings).scriptTags[word.script];
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  const usage = strings.usage(word.useCount);
+  const usage = strings.formatUsage(word.useCount);
 
   function deleteWord(): void {
     onDelete(word.word);

@@ -32,17 +32,14 @@ export function WordListHeader({
     <Card style={styles.card}>
       <SegmentedControl
         role="tab"
-        label={strings.tabs}
-        options={[
-          { value: 'user', label: strings.userWordsTab },
-          { value: 'hidden', label: strings.hiddenWordsTab },
-        ]}
+        label={strings.tabsLabel}
+        optionLabels={strings.tabs}
         value={tab}
         onChange={onChangeTab}
       />
       {wordCount > 0 && (
         <SearchField
-          label={strings.search(wordCount)}
+          label={strings.formatSearchLabel(wordCount)}
           value={query}
           onChangeText={onChangeQuery}
         />

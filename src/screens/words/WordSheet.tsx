@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { useToast } from '../../context/ToastContext';
 import { useStrings } from '../../hooks/useStrings';
+import { commonStrings } from '../../localization/strings/common';
 import {
   wordSheetStrings,
   wordsStrings,
@@ -30,6 +31,7 @@ export function WordSheet({
 }: WordSheetProps): ReactElement {
   const strings = useStrings(wordSheetStrings);
   const listStrings = useStrings(wordsStrings);
+  const { saveFailed } = useStrings(commonStrings);
   const { showToast } = useToast();
   const form = useWordForm(editedWord);
   const { errors, updateFields } = form;
@@ -38,7 +40,7 @@ export function WordSheet({
 
   function submitForm(): void {
     if (form.saveWord()) {
-      showToast({ message: listStrings.saved(normalizeWord(form.word)) });
+      showToast({ message: listStrings.formatSaved(normalizeWord(form.word)) });
       onClose();
     }
   }
@@ -77,10 +79,7 @@ export function WordSheet({
       />
       <SegmentedControl
         label={strings.script}
-        options={[
-          { value: 'as', label: strings.scriptNames.as },
-          { value: 'en', label: strings.scriptNames.en },
-        ]}
+        optionLabels={strings.scriptNames}
         value={form.script}
         onChange={scriptOverride => updateFields({ scriptOverride })}
       />
@@ -90,7 +89,7 @@ export function WordSheet({
         onChangeText={latin => updateFields({ latin })}
         hint={
           schemeSpelling
-            ? strings.schemeHint(schemeSpelling)
+            ? strings.formatSchemeHint(schemeSpelling)
             : strings.latinHint
         }
         error={errors.latin && strings.errors[errors.latin]}
@@ -109,7 +108,7 @@ export function WordSheet({
         />
       )}
       {errors.form === 'writeFailed' && (
-        <Notice tone="danger" message={listStrings.writeFailed} />
+        <Notice tone="danger" message={saveFailed} />
       )}
       <ButtonRow>
         {editedWord && (

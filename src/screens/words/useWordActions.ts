@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useToast } from '../../context/ToastContext';
 import { useStrings } from '../../hooks/useStrings';
 import { useWordRepositories } from '../../hooks/useWordRepositories';
+import { commonStrings } from '../../localization/strings/common';
 import { wordsStrings } from '../../localization/strings/words';
 import type { UserWord } from '../../words/types';
 
@@ -13,6 +14,7 @@ interface WordActions {
 /** Each action shows a toast with Undo, or reports the failed write. */
 export function useWordActions(): WordActions {
   const strings = useStrings(wordsStrings);
+  const { saveFailed } = useStrings(commonStrings);
   const { userWords, hiddenWords } = useWordRepositories();
   const { showToast } = useToast();
 
@@ -21,7 +23,7 @@ export function useWordActions(): WordActions {
       try {
         write();
       } catch {
-        showToast({ message: strings.writeFailed });
+        showToast({ message: saveFailed });
       }
     }
 
@@ -41,14 +43,18 @@ export function useWordActions(): WordActions {
         runWrite(() => {
           const deletedWord = userWords.deleteWord(word);
           if (deletedWord) {
-            offerUndo(strings.deleted(word), () => restoreWord(deletedWord));
+            offerUndo(strings.formatDeleted(word), () =>
+              restoreWord(deletedWord),
+            );
           }
         }),
       unhideWord: word =>
         runWrite(() => {
           hiddenWords.unhideWord(word);
-          offerUndo(strings.restored(word), () => hiddenWords.hideWord(word));
+          offerUndo(strings.formatRestored(word), () =>
+            hiddenWords.hideWord(word),
+          );
         }),
     };
-  }, [strings, userWords, hiddenWords, showToast]);
+  }, [strings, saveFailed, userWords, hiddenWords, showToast]);
 }
