@@ -33,9 +33,16 @@ async function pickFile(maxByteCount: number): Promise<PickedFile> {
   if (!file) {
     return { status: 'cancelled' };
   }
-  return file.size > maxByteCount
-    ? { status: 'tooLarge' }
-    : { status: 'picked', text: await file.text() };
+  if (file.size > maxByteCount) {
+    return { status: 'tooLarge' };
+  }
+  const bytes = await file.arrayBuffer();
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return { status: 'picked', text };
+  } catch {
+    return { status: 'notText' };
+  }
 }
 
 /** Stands in for the share sheet and the document picker. */

@@ -154,6 +154,35 @@ describe('replace', () => {
     });
   });
 
+  test('is undone without losing a later edit of an imported word', () => {
+    const previous = importBackup(repositories, OTHER_BACKUP, 'replace');
+    const draft = { word: 'বিহু', script: 'as', latin: 'bihuu' };
+    repositories.userWords.editWord('বিহু', draft);
+    undoImport(repositories, OTHER_BACKUP, previous);
+    expect(readLists().words).toMatchObject([...version1.words, draft]);
+  });
+
+  test('is undone without hiding a word that was saved later', () => {
+    const previous = importBackup(repositories, OTHER_BACKUP, 'replace');
+    const { word } = version1.hidden[0];
+    repositories.userWords.addWord({ word, script: 'as', latin: null });
+    undoImport(repositories, OTHER_BACKUP, previous);
+    expect(readLists().hidden).toEqual([version1.hidden[1]]);
+  });
+
+  test('is undone with a count of the later words that do not fit', () => {
+    openStore({ words: createUserWords(5000) });
+    const previous = importBackup(repositories, OTHER_BACKUP, 'replace');
+    repositories.userWords.addWord({ word: 'অসম', script: 'as', latin: null });
+    expect(undoImport(repositories, OTHER_BACKUP, previous)).toBe(1);
+  });
+
+  test('leaves the old words when the process dies after the first write', () => {
+    store.subscribe(() => (store.failsWrites = true));
+    expect(() => importBackup(repositories, OTHER_BACKUP, 'replace')).toThrow();
+    expect(readLists().words).toEqual(version1.words);
+  });
+
   test.each(['words', 'hidden'])(
     'leaves the old data when the write of "%s" fails',
     failingKey => {

@@ -27,7 +27,7 @@ test.each([
   ],
   ['reordered keys', JSON.stringify({ hidden, words, ...version1 })],
   ['numbers as text', CLEAN_TEXT.replace(/":(\d+)/g, '":"$1"')],
-  ['extra keys', CLEAN_TEXT.replaceAll('{', '{"id":9,')],
+  ['extra keys', CLEAN_TEXT.replaceAll('{', '{"id":9e99,')],
 ])('a file with %s reads as the clean file', (_, text) => {
   expect(parseBackup(text)).toEqual(parseBackup(CLEAN_TEXT));
 });
@@ -71,6 +71,25 @@ test.each([
   ['script', 'Assamese', 'as'],
 ])('%s %p is repaired to %p', (field, value, expectedValue) => {
   expect(parseWord({ [field]: value })[field]).toBe(expectedValue);
+});
+
+test('a hidden entry in its stored form is read as its word', () => {
+  const text = createBackupText({
+    hidden: [{ word: 'অসম', hiddenAt: exportedAt }],
+  });
+  expect(parseBackup(text).backup.hidden).toEqual(['অসম']);
+});
+
+test.each([
+  ['a space', 'two words'],
+  ['a lone surrogate', '\uD83D'],
+  ['121 characters', 'a'.repeat(121)],
+])('a hidden entry with %s is skipped', (_, entry) => {
+  const text = createBackupText({ hidden: [entry] });
+  expect(parseBackup(text).backup).toMatchObject({
+    hidden: [],
+    skippedCount: 1,
+  });
 });
 
 test('invalid entries are skipped and counted', () => {

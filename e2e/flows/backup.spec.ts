@@ -45,6 +45,15 @@ test('acceptance check 11: a random JSON file is rejected and changes nothing', 
   expect(await readStoredValue(page, 'words')).toEqual(words);
 });
 
+test('a UTF-16 file is rejected with its cause', async ({ page }) => {
+  await importFile(page, {
+    name: 'words.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(`\uFEFF${createBackupText({ words })}`, 'utf16le'),
+  });
+  await expect(page.getByRole('alert')).toContainText('save it as UTF-8');
+});
+
 test('Undo reverts Replace', async ({ page }) => {
   await importText(page, createBackupText({ words: [{ word: 'বিহু' }] }));
   await getButton(page, 'Replace').click();

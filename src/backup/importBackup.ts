@@ -1,6 +1,12 @@
 import type { WordRepositories } from '../words/repositories';
 import type { HiddenWord, UserWord, WordLists } from '../words/types';
-import { excludeWords, mergeHiddenWords, mergeWords } from './merge';
+import {
+  excludeWords,
+  mergeHiddenWords,
+  mergeWords,
+  selectChangedWords,
+  type MergeResult,
+} from './merge';
 import type { Backup } from './parseBackup';
 
 export type ImportMode = 'merge' | 'replace';
@@ -60,25 +66,29 @@ export function importBackup(
   );
 }
 
-/** Restores `previous`, and keeps the words saved or hidden since the import. */
+/**
+ * Reverts a Replace to `previous`, and keeps the words saved, edited, used or
+ * hidden since. Returns how many of those words did not fit in the list.
+ */
 export function undoImport(
   repositories: WordRepositories,
   backup: Backup,
   previous: WordLists,
-): void {
+): number {
+  const importedWords = mergeWords([], backup.words).words;
+  const restoreWords = (words: readonly UserWord[]): MergeResult =>
+    mergeWords(previous.words, selectChangedWords(words, importedWords));
+  const restored = restoreWords(repositories.userWords.readWords().items);
   updateLists(
     repositories,
-    words =>
-      mergeWords(previous.words, excludeWords(words, backup.words)).words,
-    hidden =>
-      mergeHiddenWords(
-        previous.hidden,
-        excludeWords(hidden, [
-          ...createHiddenEntries(backup),
-          ...previous.words,
-        ]),
-      ),
+    words => restoreWords(words).words,
+    hidden => {
+      const laterEntries = excludeWords(hidden, createHiddenEntries(backup));
+      const entries = mergeHiddenWords(previous.hidden, laterEntries);
+      return excludeWords(entries, restored.words);
+    },
   );
+  return restored.overLimitCount;
 }
 
 /**

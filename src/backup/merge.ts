@@ -2,8 +2,11 @@ import { getMatchKey } from '../engine/text/normalization';
 import { getNextId, MAX_USER_WORD_COUNT } from '../words/UserWordRepository';
 import type { HiddenWord, UserWord, WordRecord } from '../words/types';
 
+/** `createdAt` changes when a word is deleted and saved again. */
+const MUTABLE_FIELDS = ['latin', 'useCount', 'createdAt'] as const;
+
 /** The three counts add up to the number of incoming records. */
-interface MergeResult {
+export interface MergeResult {
   words: UserWord[];
   newCount: number;
   duplicateCount: number;
@@ -57,6 +60,19 @@ export function excludeWords<T extends { word: string }>(
     excludedEntries.map(({ word }) => getMatchKey(word)),
   );
   return entries.filter(({ word }) => !excludedKeys.has(getMatchKey(word)));
+}
+
+/** Returns the words that were added to `originalWords`, edited or used. */
+export function selectChangedWords(
+  words: readonly UserWord[],
+  originalWords: readonly WordRecord[],
+): UserWord[] {
+  const originals = new Map(originalWords.map(record => [record.word, record]));
+  return words.filter(record =>
+    MUTABLE_FIELDS.some(
+      field => record[field] !== originals.get(record.word)?.[field],
+    ),
+  );
 }
 
 function collapseDuplicates(

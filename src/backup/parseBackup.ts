@@ -58,6 +58,18 @@ const wordEntrySchema = z.object({
   lastUsedAt: timestampSchema,
 });
 
+/**
+ * Any suggestion can be hidden, such as "don't", so word validation does not
+ * apply. No suggestion has a space or a surrogate, or over 120 characters.
+ */
+const hiddenEntrySchema = z
+  .union([
+    z.string(),
+    z.object({ word: z.string() }).transform(({ word }) => word),
+  ])
+  .pipe(textSchema)
+  .pipe(z.string().regex(/^[^\s\uD800-\uDFFF]{1,120}$/));
+
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const versionSchema = z.object({
   version: z.literal([BACKUP_VERSION, String(BACKUP_VERSION)]),
@@ -96,9 +108,8 @@ function parseEntries(content: z.infer<typeof contentSchema>): Backup {
   const words = content.words.flatMap(
     entry => parseWordEntry(entry, defaultCreatedAt) ?? [],
   );
-  // Any suggestion can be hidden, such as "don't", so word validation does not apply.
   const hidden = hiddenEntries.flatMap(
-    entry => textSchema.safeParse(entry).data ?? [],
+    entry => hiddenEntrySchema.safeParse(entry).data ?? [],
   );
   const entryCount = content.words.length + hiddenEntries.length;
   const skippedCount = entryCount - words.length - hidden.length;

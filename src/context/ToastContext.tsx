@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -20,6 +21,7 @@ interface ToastControls {
   /** Replaces the visible toast. */
   showToast(toast: Toast): void;
   dismissToast(): void;
+  isToastVisible(toast: Toast): boolean;
 }
 
 const TOAST_TIMEOUT_MS = 4000;
@@ -30,10 +32,19 @@ const VisibleToastContext = createContext<Toast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const controls = useMemo<ToastControls>(
-    () => ({ showToast: setToast, dismissToast: () => setToast(null) }),
-    [],
-  );
+  // Keeps `controls` stable, so a toast does not render every caller again.
+  const toastRef = useRef(toast);
+  const controls = useMemo<ToastControls>(() => {
+    function replaceToast(newToast: Toast | null): void {
+      toastRef.current = newToast;
+      setToast(newToast);
+    }
+    return {
+      showToast: replaceToast,
+      dismissToast: () => replaceToast(null),
+      isToastVisible: candidate => candidate === toastRef.current,
+    };
+  }, []);
 
   useEffect(() => {
     if (!toast) {

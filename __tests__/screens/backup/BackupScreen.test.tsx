@@ -112,7 +112,7 @@ describe('import', () => {
 
   test.each([
     ['The file is over 2 MB.', { status: 'tooLarge' }],
-    ['The file is not UTF-8 text.', { status: 'notText' }],
+    [/^The file is not UTF-8 text/, { status: 'notText' }],
     [/^The file is damaged/, { status: 'picked', text: '{' }],
   ])('a rejection names its cause: %s', async (expectedCause, file) => {
     await pickFile(file);
@@ -165,6 +165,24 @@ describe('import', () => {
     await pressButton('Replace');
     await pickFile({ status: 'cancelled' });
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  test('Undo stays available after a rejected file', async () => {
+    await pickText(OTHER_BACKUP_TEXT);
+    await pressButton('Replace');
+    await pickText('{');
+    await pressButton('Undo');
+    expect(readStoredValue('words')).toEqual(words);
+  });
+
+  test('Undo reverts two Replaces in turn', async () => {
+    await pickText(OTHER_BACKUP_TEXT);
+    await pressButton('Replace');
+    await pickText(createBackupText({ words: [{ word: 'অসম' }] }));
+    await pressButton('Replace');
+    await pressButton('Undo');
+    await pressButton('Undo');
+    expect(readStoredValue('words')).toEqual(words);
   });
 
   test('a failed write is reported', async () => {

@@ -63,6 +63,43 @@ test('Undo restores the whole record', async () => {
   expect(JSON.parse(store.getString('words'))).toContainEqual(words[0]);
 });
 
+test('one Undo restores several quick deletions', async () => {
+  await renderWordScreen('My words', { words });
+  fireEvent(screen.getByText('ৰঙালী'), 'longPress');
+  fireEvent(screen.getByText('Pranjal'), 'longPress');
+  expect(screen.getByText('Deleted 2 words')).toBeOnTheScreen();
+  await pressButton('Undo');
+  expect(getRowLabels()).toHaveLength(3);
+});
+
+test('Undo leaves out a deletion whose toast has timed out', async () => {
+  await renderWordScreen('My words', { words });
+  fireEvent(screen.getByText('ৰঙালী'), 'longPress');
+  act(() => jest.runOnlyPendingTimers());
+  fireEvent(screen.getByText('Pranjal'), 'longPress');
+  await pressButton('Undo');
+  expect(getRowLabels()).toHaveLength(2);
+});
+
+test('a failed Undo can be retried', async () => {
+  const { store } = await renderWordScreen('My words', { words });
+  fireEvent(screen.getByText('ৰঙালী'), 'longPress');
+  store.failsWrites = true;
+  await pressButton('Undo');
+  store.failsWrites = false;
+  await pressButton('Try again');
+  expect(getRowLabels()).toHaveLength(3);
+});
+
+test('a word added during a search is listed', async () => {
+  await renderWordScreen('My words', { words });
+  searchWords('xyz');
+  await pressButton('Add');
+  fireEvent.changeText(screen.getByLabelText('Word'), 'অসম');
+  await pressButton('Save');
+  expect(getRowLabels()).toContain('অসম, As, Not used yet');
+});
+
 test('a failed deletion is reported and keeps the row', async () => {
   const { store } = await renderWordScreen('My words', { words });
   store.failsWrites = true;

@@ -63,23 +63,31 @@ export const importStrings = defineStrings({
     notBackupFile: 'Not a word backup file',
     rejections: {
       tooLarge: 'The file is over 2 MB.',
-      notText: 'The file is not UTF-8 text.',
+      notText:
+        'The file is not UTF-8 text. If you edited it, save it as UTF-8.',
       brokenJson: 'The file is damaged, or is not JSON text in UTF-8.',
       wrongFormat: 'The file holds another kind of data.',
       wrongVersion: 'This version of Kopou cannot read the file’s version.',
       invalidLists: 'The file’s word list is missing or damaged.',
     },
-    readFailedTitle: 'Could not open the file',
-    readFailed: 'Download it to this phone and try again.',
-    writeFailedTitle: 'Could not import',
-    writeFailed: 'Your words have not changed. Free some space and try again.',
-    importedTitles: { merge: 'Backup merged', replace: 'Words replaced' },
+    readFailed: {
+      title: 'Could not open the file',
+      message: 'Download it to this phone and try again.',
+    },
+    writeFailed: {
+      title: 'Could not import',
+      message: 'Your words have not changed. Free some space and try again.',
+    },
+    merged: 'Backup merged',
+    replaced: 'Words replaced',
     formatAddedWords: (count: number): string =>
       count === 0
         ? 'No new words were added.'
         : `Added ${formatEnglishWords(count)}.`,
     viewWords: 'View words',
     undone: 'Your previous words are back',
+    formatUndoOverLimit: (count: number) =>
+      `Undone, but ${formatEnglishCount(count, 'newer word')} did not fit.`,
   },
   as: {
     title: 'পুনৰুদ্ধাৰ',
@@ -88,24 +96,31 @@ export const importStrings = defineStrings({
     notBackupFile: 'এইটো শব্দৰ বেকআপ ফাইল নহয়',
     rejections: {
       tooLarge: 'ফাইলটো ২ MB-তকৈ ডাঙৰ।',
-      notText: 'ফাইলটো UTF-8 পাঠ নহয়।',
+      notText: 'ফাইলটো UTF-8 পাঠ নহয়। সম্পাদনা কৰিছিলে UTF-8 হিচাপে সাঁচক।',
       brokenJson: 'ফাইলটো নষ্ট হৈছে, বা UTF-8 JSON পাঠ নহয়।',
       wrongFormat: 'ফাইলটোত অন্য ধৰণৰ তথ্য আছে।',
       wrongVersion: 'কপৌৰ এই সংস্কৰণে ফাইলটোৰ সংস্কৰণ পঢ়িব নোৱাৰে।',
       invalidLists: 'ফাইলটোত শব্দৰ তালিকা নাই, বা নষ্ট হৈছে।',
     },
-    readFailedTitle: "ফাইলটো খুলিব পৰা নগ'ল",
-    readFailed: "ফাইলটো এই ফোনলৈ ডাউনল'ড কৰি পুনৰ চেষ্টা কৰক।",
-    writeFailedTitle: "আমদানি কৰিব পৰা নগ'ল",
-    writeFailed:
-      'আপোনাৰ শব্দবোৰ সলনি হোৱা নাই। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।',
-    importedTitles: { merge: "বেকআপ মিলোৱা হ'ল", replace: "শব্দবোৰ সলোৱা হ'ল" },
+    readFailed: {
+      title: "ফাইলটো খুলিব পৰা নগ'ল",
+      message: "ফাইলটো এই ফোনলৈ ডাউনল'ড কৰি পুনৰ চেষ্টা কৰক।",
+    },
+    writeFailed: {
+      title: "আমদানি কৰিব পৰা নগ'ল",
+      message:
+        'আপোনাৰ শব্দবোৰ সলনি হোৱা নাই। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।',
+    },
+    merged: "বেকআপ মিলোৱা হ'ল",
+    replaced: "শব্দবোৰ সলোৱা হ'ল",
     formatAddedWords: count =>
       count === 0
         ? "কোনো নতুন শব্দ যোগ নহ'ল।"
         : `${formatAssameseWords(count)} যোগ হ'ল।`,
     viewWords: 'শব্দ চাওক',
     undone: 'আপোনাৰ আগৰ শব্দবোৰ ঘূৰি আহিল',
+    formatUndoOverLimit: count =>
+      `আগৰ শব্দবোৰ ঘূৰি আহিল। নতুন ${formatAssameseWords(count)}ৰ ঠাই নহ'ল।`,
   },
 });
 

@@ -47,6 +47,8 @@ export const wordsStrings = defineStrings({
     openBackup: 'Restore a backup',
     formatSaved: (word: string) => `Saved ${word}`,
     formatDeleted: (word: string) => `Deleted ${word}`,
+    formatDeletedCount: (count: number) =>
+      `Deleted ${formatEnglishCount(count, 'word')}`,
     formatRestored: (word: string) => `Restored ${word}`,
   },
   as: {
@@ -83,6 +85,8 @@ export const wordsStrings = defineStrings({
     openBackup: 'বেকআপ পুনৰুদ্ধাৰ কৰক',
     formatSaved: word => `${word} সাঁচি থোৱা হ'ল`,
     formatDeleted: word => `${word} মচা হ'ল`,
+    formatDeletedCount: count =>
+      `${formatAssameseCount(count, 'শব্দ')} মচা হ'ল`,
     formatRestored: word => `${word} ঘূৰাই অনা হ'ল`,
   },
 });

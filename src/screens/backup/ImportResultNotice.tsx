@@ -2,21 +2,17 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { useStrings } from '../../hooks/useStrings';
 import { importStrings } from '../../localization/strings/backup';
-import { wordsStrings } from '../../localization/strings/words';
 import { useDrawerNavigation } from '../../navigation/routes';
 import type { ImportState } from './useBackupImport';
 
 interface ImportResultNoticeProps {
   state: ImportState;
-  onUndo(): void;
 }
 
 export function ImportResultNotice({
   state,
-  onUndo,
 }: ImportResultNoticeProps): ReactElement | null {
   const strings = useStrings(importStrings);
-  const { undo } = useStrings(wordsStrings);
   const navigation = useDrawerNavigation();
 
   switch (state.status) {
@@ -29,35 +25,18 @@ export function ImportResultNotice({
         />
       );
     case 'readFailed':
-      return (
-        <Notice
-          tone="danger"
-          title={strings.readFailedTitle}
-          message={strings.readFailed}
-        />
-      );
     case 'writeFailed':
-      return (
-        <Notice
-          tone="danger"
-          title={strings.writeFailedTitle}
-          message={strings.writeFailed}
-        />
-      );
-    case 'imported':
+      return <Notice tone="danger" {...strings[state.status]} />;
+    case 'merged':
       return (
         <Notice
           tone="success"
-          title={strings.importedTitles[state.mode]}
+          title={strings.merged}
           message={strings.formatAddedWords(state.newCount)}
-          action={
-            state.mode === 'replace'
-              ? { label: undo, onPress: onUndo }
-              : {
-                  label: strings.viewWords,
-                  onPress: () => navigation.navigate('MyWords'),
-                }
-          }
+          action={{
+            label: strings.viewWords,
+            onPress: () => navigation.navigate('MyWords'),
+          }}
         />
       );
     default:

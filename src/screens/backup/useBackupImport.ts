@@ -26,38 +26,39 @@ export type ImportState =
   | { status: 'idle' | 'reading' | 'readFailed' | 'writeFailed' }
   | { status: 'rejected'; cause: BackupParseError | 'tooLarge' | 'notText' }
   | { status: 'previewing'; backup: Backup; preview: ImportPreview }
-  | {
-      status: 'imported';
-      mode: ImportMode;
-      newCount: number;
-      backup: Backup;
-      previousLists: WordLists;
-    };
+  | { status: 'merged'; newCount: number };
+
+interface Replacement {
+  newCount: number;
+  backup: Backup;
+  previousLists: WordLists;
+}
 
 interface BackupImport {
   state: ImportState;
+  /** The latest Replace that has not been undone. */
+  replacement: Replacement | undefined;
   pickBackup(): Promise<void>;
   confirmImport(mode: ImportMode): void;
   cancelImport(): void;
-  revertImport(): void;
+  undoReplacement(): void;
 }
 
 export function useBackupImport(): BackupImport {
-  const { undone } = useStrings(importStrings);
+  const strings = useStrings(importStrings);
   const { saveFailed } = useStrings(commonStrings);
   const { backupFiles } = useServices();
   const repositories = useWordRepositories();
   const { showToast } = useToast();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
+  // Newest first. These hold the only copy of the replaced words, so they outlive `state`.
+  const [replacements, setReplacements] = useState<Replacement[]>([]);
 
   async function pickBackup(): Promise<void> {
     setState({ status: 'reading' });
     try {
       const file = await backupFiles.pickFile(MAX_BACKUP_BYTE_COUNT);
-      // Cancelling keeps the Undo of an earlier import.
-      const stateOnCancel: ImportState =
-        state.status === 'imported' ? state : { status: 'idle' };
-      setState(inspectFile(file, repositories) ?? stateOnCancel);
+      setState(inspectFile(file, repositories));
     } catch {
       setState({ status: 'readFailed' });
     }
@@ -68,43 +69,53 @@ export function useBackupImport(): BackupImport {
       return;
     }
     const { backup, preview } = state;
+    const newCount = preview.newCount[mode];
     try {
       const previousLists = importBackup(repositories, backup, mode);
-      const newCount = preview.newCount[mode];
-      setState({ status: 'imported', mode, newCount, backup, previousLists });
+      if (mode === 'merge') {
+        setState({ status: 'merged', newCount });
+      } else {
+        setState({ status: 'idle' });
+        setReplacements([{ newCount, backup, previousLists }, ...replacements]);
+      }
     } catch {
       setState({ status: 'writeFailed' });
     }
   }
 
-  function cancelImport(): void {
-    setState({ status: 'idle' });
-  }
-
-  function revertImport(): void {
-    if (state.status !== 'imported') {
-      return;
-    }
+  function undoReplacement(): void {
+    const [{ backup, previousLists }, ...earlierReplacements] = replacements;
     try {
-      undoImport(repositories, state.backup, state.previousLists);
-      setState({ status: 'idle' });
-      showToast({ message: undone });
+      const overLimitCount = undoImport(repositories, backup, previousLists);
+      setReplacements(earlierReplacements);
+      showToast({
+        message:
+          overLimitCount > 0
+            ? strings.formatUndoOverLimit(overLimitCount)
+            : strings.undone,
+      });
     } catch {
       showToast({ message: saveFailed });
     }
   }
 
-  return { state, pickBackup, confirmImport, cancelImport, revertImport };
+  return {
+    state,
+    replacement: replacements[0],
+    pickBackup,
+    confirmImport,
+    cancelImport: () => setState({ status: 'idle' }),
+    undoReplacement,
+  };
 }
 
-/** Returns null when the user cancelled the picker. */
 function inspectFile(
   file: PickedFile,
   repositories: WordRepositories,
-): ImportState | null {
+): ImportState {
   const result = file.status === 'picked' ? parseBackup(file.text) : file;
   if (result.status === 'cancelled') {
-    return null;
+    return { status: 'idle' };
   }
   if (result.status !== 'parsed') {
     return { status: 'rejected', cause: result.status };

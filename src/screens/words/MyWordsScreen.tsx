@@ -46,6 +46,12 @@ export function MyWordsScreen(): ReactElement {
     );
   }
 
+  /** Clears the search, which would filter out the new word. */
+  function startAddingWord(): void {
+    setQuery('');
+    setIsAddingWord(true);
+  }
+
   function closeSheet(): void {
     setIsAddingWord(false);
     setEditedWord(undefined);
@@ -60,7 +66,7 @@ export function MyWordsScreen(): ReactElement {
             variant="floating"
             icon="add"
             label={strings.add}
-            onPress={() => setIsAddingWord(true)}
+            onPress={startAddingWord}
           />
         )
       }

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import { useToast } from '../../context/ToastContext';
+import { useMemo, useRef } from 'react';
+import { useToast, type Toast } from '../../context/ToastContext';
 import { useStrings } from '../../hooks/useStrings';
 import { useWordRepositories } from '../../hooks/useWordRepositories';
 import { commonStrings } from '../../localization/strings/common';
@@ -11,50 +11,80 @@ interface WordActions {
   unhideWord(word: string): void;
 }
 
+interface Deletion {
+  toast: Toast;
+  words: UserWord[];
+}
+
 /** Each action shows a toast with Undo, or reports the failed write. */
 export function useWordActions(): WordActions {
   const strings = useStrings(wordsStrings);
-  const { saveFailed } = useStrings(commonStrings);
+  const { saveFailed, tryAgain } = useStrings(commonStrings);
   const { userWords, hiddenWords } = useWordRepositories();
-  const { showToast } = useToast();
+  const toasts = useToast();
+  const lastDeletion = useRef<Deletion | null>(null);
 
   return useMemo(() => {
+    function offerWrite(
+      message: string,
+      label: string,
+      write: () => void,
+    ): Toast {
+      const toast = {
+        message,
+        action: { label, onPress: () => runWrite(write) },
+      };
+      toasts.showToast(toast);
+      return toast;
+    }
+
+    /** A failed Undo holds the only copy of its words, so it can be retried. */
     function runWrite(write: () => void): void {
       try {
         write();
       } catch {
-        showToast({ message: saveFailed });
+        offerWrite(saveFailed, tryAgain, write);
       }
     }
 
-    function offerUndo(message: string, undoWrite: () => void): void {
-      const onPress = (): void => runWrite(undoWrite);
-      showToast({ message, action: { label: strings.undo, onPress } });
+    function restoreWords(words: UserWord[]): void {
+      const errors = words.map(word => userWords.restoreWord(word));
+      if (errors.includes('listFull')) {
+        toasts.showToast({ message: strings.listFull });
+      }
     }
 
-    function restoreWord(deletedWord: UserWord): void {
-      if (userWords.restoreWord(deletedWord) === 'listFull') {
-        showToast({ message: strings.listFull });
+    /** Deletions share one Undo for as long as its toast stays visible. */
+    function deleteWord(word: string): void {
+      const deletedWord = userWords.deleteWord(word);
+      if (!deletedWord) {
+        return;
       }
+      const previous = lastDeletion.current;
+      const words =
+        previous && toasts.isToastVisible(previous.toast)
+          ? [...previous.words, deletedWord]
+          : [deletedWord];
+      const message =
+        words.length === 1
+          ? strings.formatDeleted(word)
+          : strings.formatDeletedCount(words.length);
+      const toast = offerWrite(message, strings.undo, () =>
+        restoreWords(words),
+      );
+      lastDeletion.current = { toast, words };
+    }
+
+    function unhideWord(word: string): void {
+      hiddenWords.unhideWord(word);
+      offerWrite(strings.formatRestored(word), strings.undo, () =>
+        hiddenWords.hideWord(word),
+      );
     }
 
     return {
-      deleteWord: word =>
-        runWrite(() => {
-          const deletedWord = userWords.deleteWord(word);
-          if (deletedWord) {
-            offerUndo(strings.formatDeleted(word), () =>
-              restoreWord(deletedWord),
-            );
-          }
-        }),
-      unhideWord: word =>
-        runWrite(() => {
-          hiddenWords.unhideWord(word);
-          offerUndo(strings.formatRestored(word), () =>
-            hiddenWords.hideWord(word),
-          );
-        }),
+      deleteWord: word => runWrite(() => deleteWord(word)),
+      unhideWord: word => runWrite(() => unhideWord(word)),
     };
-  }, [strings, saveFailed, userWords, hiddenWords, showToast]);
+  }, [strings, saveFailed, tryAgain, userWords, hiddenWords, toasts]);
 }
