@@ -26,7 +26,7 @@ function ConnectedKeyboard({
   layout,
   field,
 }: ConnectedKeyboardProps): ReactElement {
-  const keyboard = useKeyboardController(assets, layout);
+  const keyboard = useKeyboardController(assets, layout, 'onMount');
   const { controller, state } = keyboard;
   useEffect(() => connectField(field, controller), [field, controller]);
   useEffect(() => {

@@ -6,6 +6,7 @@ import { AppProviders } from '../src/context/AppProviders';
 import type { AppServices } from '../src/native/services';
 import { browserBackupFileService } from './browserBackupFileService';
 import { browserStore } from './browserStore';
+import { forwardKeyToInAppKeyboard } from './computerKeys';
 import { DockedKeyboard } from './DockedKeyboard';
 import { SimulatedKeyboardSetup } from './SimulatedKeyboardSetup';
 import { SystemDialogs } from './SystemDialogs';
@@ -47,6 +48,9 @@ const services: AppServices = {
   },
 };
 
+document.addEventListener('keydown', forwardKeyToInAppKeyboard, {
+  capture: true,
+});
 renderRoot('app', <App services={services} />);
 renderRoot(
   'system',

@@ -1,16 +1,12 @@
 import { useSyncExternalStore } from 'react';
 import type { KeyboardController } from '../src/components/keyboard/KeyboardController';
-import type { KeyAction } from '../src/keyboard/types';
 import type { Unsubscribe } from '../src/native/services';
+import { convertComputerKey } from './computerKeys';
 
 export type TextField = HTMLInputElement | HTMLTextAreaElement;
 
 const TEXT_FIELD_SELECTOR = 'textarea, input:not(dialog input)';
 const LATIN_INPUT_MODES = ['email', 'url'];
-const ACTIONS_BY_KEY_NAME: Record<string, KeyAction | undefined> = {
-  ' ': 'space',
-  Backspace: 'backspace',
-};
 
 function subscribeToFocusChanges(listener: () => void): Unsubscribe {
   // Removing the focused field sends no focus event.
@@ -78,13 +74,11 @@ function forwardComputerKey(
   event: KeyboardEvent,
   controller: KeyboardController,
 ): void {
-  const action = ACTIONS_BY_KEY_NAME[event.key];
-  const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
-  if (!isShortcut && (action || event.key.length === 1)) {
+  const key = convertComputerKey(event);
+  // The field handles Enter itself, as a new line or a submit.
+  if (key && key.action !== 'enter') {
     event.preventDefault();
-    controller.pressKey(
-      action ? { action, text: '' } : { action: 'text', text: event.key },
-    );
+    controller.pressKey(key);
   }
 }
 

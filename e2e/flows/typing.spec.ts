@@ -139,3 +139,48 @@ test('the word in progress does not return after Clear', async ({ page }) => {
   await tapKeys(page, 'k');
   await expect(getTryItField(page)).toHaveValue('ক');
 });
+
+test('Try it is empty and focused after a visit to another screen', async ({
+  page,
+}) => {
+  await openTryIt(page, 'phonetic');
+  await page.keyboard.type('asam');
+  await openScreen(page, 'Help');
+  await openScreen(page, 'Try it');
+  await expect(getTryItField(page)).toHaveValue('');
+  await expect(getTryItField(page)).toBeFocused();
+});
+
+test('the computer keys type in practice, with capitals and signs', async ({
+  page,
+}) => {
+  await openPractice(page);
+  await page.keyboard.type('teo^ caTTagraamk');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type(' 12?');
+  await expect(page.getByTestId('editor-text')).toHaveText(
+    'তেওঁ চট্টগ্ৰাম ১২?',
+  );
+});
+
+test('overlapping touches type both keys in order', async ({
+  page,
+  context,
+}) => {
+  await openPractice(page);
+  const devTools = await context.newCDPSession(page);
+  const touchPoints = [];
+  for (const keyId of 'ki') {
+    const { x, y, width, height } = await getKey(page, keyId).boundingBox();
+    touchPoints.push({ x: x + width / 2, y: y + height / 2 });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints,
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await expect(page.getByTestId('editor-text')).toHaveText('কি');
+});

@@ -27,6 +27,7 @@ export async function openTryIt(
 export async function openPractice(page: Page): Promise<void> {
   await openApp(page);
   await openScreen(page, 'Try it');
+  await expect(getKey(page, 'space')).toBeInViewport();
 }
 
 /** `keyId` is a key's output, or the action of a function key. */

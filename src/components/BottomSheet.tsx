@@ -5,9 +5,9 @@ import { useStrings } from '../hooks/useStrings';
 import { commonStrings } from '../localization/strings/common';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { RADII, SIZES, SPACING } from '../styles/tokens';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingRoot } from './KeyboardAvoidingRoot';
+import { TitleBlock } from './TitleBlock';
 
 interface BottomSheetProps {
   title: string;
@@ -50,16 +50,11 @@ export function BottomSheet({
                 contentContainerStyle={styles.content}
               >
                 <View style={styles.header}>
-                  <View style={styles.titles}>
-                    <AppText variant="title" role="heading">
-                      {title}
-                    </AppText>
-                    {subtitle !== undefined && (
-                      <AppText variant="caption" color="secondaryText">
-                        {subtitle}
-                      </AppText>
-                    )}
-                  </View>
+                  <TitleBlock
+                    variant="title"
+                    title={title}
+                    subtitle={subtitle}
+                  />
                   <IconButton
                     icon="close"
                     color="secondaryText"
@@ -96,5 +91,4 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     marginRight: -SPACING.sm,
   },
-  titles: { flex: 1 },
 }));

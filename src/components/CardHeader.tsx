@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tint } from '../styles/tokens';
-import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
+import { TitleBlock } from './TitleBlock';
 
 interface CardHeaderProps {
   icon: IconName;
@@ -21,21 +21,11 @@ export function CardHeader({
   return (
     <View style={styles.header}>
       <IconSquare icon={icon} tint={tint} />
-      <View style={styles.text}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <TitleBlock variant="heading" title={title} subtitle={subtitle} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
 });

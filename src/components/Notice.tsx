@@ -49,6 +49,7 @@ export function Notice({
       style={[styles.notice, { backgroundColor: colors[surface] }]}
     >
       <WrappingRow
+        textKind="sentence"
         leading={<Icon name={TONE_ICONS[tone]} color={textColor} />}
         trailing={actionButton}
       >

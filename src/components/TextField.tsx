@@ -60,12 +60,14 @@ const useStyles = createThemedStyles(colors => ({
   field: { gap: SPACING.xs },
   input: {
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.button,
     borderColor: colors.controlBorder,
   },
   focused: {
     paddingHorizontal: SPACING.md - 1,
+    paddingVertical: SPACING.sm - 1,
     borderWidth: 2,
     borderColor: colors.outline,
   },

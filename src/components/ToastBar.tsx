@@ -6,6 +6,7 @@ import { createThemedStyles } from '../styles/createThemedStyles';
 import { RADII, SHADOWS, SIZES, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
+import { WrappingRow } from './WrappingRow';
 
 /** Shows the current toast on the focused screen. */
 export function ToastBar(): ReactElement | null {
@@ -17,44 +18,41 @@ export function ToastBar(): ReactElement | null {
     return null;
   }
   const { message, action } = toast;
+  const actionButton = action && (
+    <TouchTarget
+      role="button"
+      aria-label={action.label}
+      onPress={() => {
+        dismissToast();
+        action.onPress();
+      }}
+    >
+      <AppText variant="button" color="toastAction" style={styles.action}>
+        {action.label}
+      </AppText>
+    </TouchTarget>
+  );
   return (
     <View role="status" style={styles.toast}>
-      <AppText color="toastText" style={styles.message}>
-        {message}
-      </AppText>
-      {action && (
-        <TouchTarget
-          role="button"
-          aria-label={action.label}
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <AppText variant="button" color="toastAction">
-            {action.label}
-          </AppText>
-        </TouchTarget>
-      )}
+      <WrappingRow trailing={actionButton}>
+        <AppText color="toastText" style={styles.message}>
+          {message}
+        </AppText>
+      </WrappingRow>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     alignSelf: 'stretch',
     minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.button,
     backgroundColor: colors.toast,
     boxShadow: SHADOWS.floating,
   },
-  message: {
-    flex: 1,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  action: { maxWidth: '50%', paddingHorizontal: SPACING.lg },
+  message: { paddingVertical: SPACING.md },
+  action: { textAlign: 'right' },
 }));

@@ -2,12 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../styles/tokens';
 
-const MIN_MAIN_WIDTH = 140;
+const MIN_MAIN_WIDTHS = { label: 120, sentence: 140 };
 
 interface WrappingRowProps {
   leading?: ReactNode;
   children: ReactNode;
   trailing?: ReactNode;
+  textKind?: keyof typeof MIN_MAIN_WIDTHS;
 }
 
 /** A row whose `trailing` control moves to its own line when the text needs the width. */
@@ -15,8 +16,9 @@ export function WrappingRow({
   leading,
   children,
   trailing,
+  textKind = 'label',
 }: WrappingRowProps): ReactElement {
-  const flexBasis = MIN_MAIN_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_MAIN_WIDTHS[textKind] * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       <View style={[styles.main, { flexBasis }]}>

@@ -8,9 +8,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard } from 'react-native';
 import { LAYOUT_IDS, type LayoutId } from '../engine/types';
 import type { ActiveKeyboard, LayoutStatus } from '../native/services';
+import { subscribeToSoftKeyboard } from '../native/softKeyboard';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -80,20 +80,15 @@ export function KeyboardStatusProvider({
   }, [system, refreshStatus]);
 
   // The globe key changes the default keyboard while the app keeps its focus.
-  useEffect(() => {
-    const unsubscribe = keyboardSetup.subscribeToActiveKeyboard(keyboard => {
-      setActiveKeyboard(keyboard);
-      refreshStatus();
-    });
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', refreshStatus),
-      Keyboard.addListener('keyboardDidHide', refreshStatus),
-    ];
-    return () => {
-      unsubscribe();
-      subscriptions.forEach(subscription => subscription.remove());
-    };
-  }, [keyboardSetup, refreshStatus]);
+  useEffect(() => subscribeToSoftKeyboard(refreshStatus), [refreshStatus]);
+  useEffect(
+    () =>
+      keyboardSetup.subscribeToActiveKeyboard(keyboard => {
+        setActiveKeyboard(keyboard);
+        refreshStatus();
+      }),
+    [keyboardSetup, refreshStatus],
+  );
 
   const status = useMemo<KeyboardStatus>(
     () => ({

@@ -58,11 +58,16 @@ function getCachedAsset<T>(
   return cache.get(loader);
 }
 
-/** Loads an asset on first use. `loader` is the cache key, so declare it at module level. */
-export function useAsset<T>(loader: AssetLoader<T>): AssetState<T> {
+/** Loads an asset once `isNeeded`. `loader` is the cache key, so declare it at module level. */
+export function useAsset<T>(
+  loader: AssetLoader<T>,
+  isNeeded = true,
+): AssetState<T> {
   const asset = getCachedAsset(useServices().assets, loader);
   useEffect(() => {
-    asset.requestValue();
-  }, [asset]);
+    if (isNeeded) {
+      asset.requestValue();
+    }
+  }, [asset, isNeeded]);
   return useSyncExternalStore(asset.listeners.subscribe, asset.getState);
 }

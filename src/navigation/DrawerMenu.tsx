@@ -1,5 +1,8 @@
-import type { DrawerContentComponentProps } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
+import {
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import { useEffect, type ReactElement } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
@@ -28,6 +31,13 @@ export function DrawerMenu({
 }: DrawerContentComponentProps): ReactElement {
   const styles = useStyles();
   const strings = useStrings(navigationStrings);
+  const isOpen = useDrawerStatus() === 'open';
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   function openScreen(routeName: RouteName): void {
     Keyboard.dismiss();

@@ -70,6 +70,8 @@ export function RootDrawer(): ReactElement {
           header: renderHeader,
           drawerType: isDrawerPermanent ? 'permanent' : 'front',
           drawerStyle: { width: SIZES.drawer },
+          // The default also hides the keyboard as the drawer closes, just after Try it has opened it.
+          keyboardDismissMode: 'none',
           overlayColor: colors.scrim,
           overlayAccessibilityLabel: strings.closeMenu,
         }}

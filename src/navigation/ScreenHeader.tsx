@@ -1,6 +1,6 @@
 import type { DrawerHeaderProps } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
@@ -19,11 +19,6 @@ export function ScreenHeader({
   const isDrawerPermanent = useIsDrawerPermanent();
   const sideEdges = useSideEdges();
 
-  function openDrawer(): void {
-    Keyboard.dismiss();
-    navigation.openDrawer();
-  }
-
   return (
     <SafeAreaView edges={[...sideEdges, 'top']} style={styles.header}>
       <View style={[styles.row, isDrawerPermanent && styles.rowWithoutMenu]}>
@@ -31,7 +26,7 @@ export function ScreenHeader({
           <IconButton
             icon="menu"
             label={strings.openMenu}
-            onPress={openDrawer}
+            onPress={navigation.openDrawer}
           />
         )}
         <AppText variant="title" role="heading" style={styles.title}>

@@ -4,6 +4,7 @@ import { KeyboardLayouts } from '../../../src/keyboard/KeyboardLayouts';
 import { getWordRepositories } from '../../../src/words/repositories';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
+  createTouch,
   fireKeyEvent,
   getEditorText,
   getSuggestionTexts,
@@ -57,6 +58,21 @@ describe('keys', () => {
     advanceTime(timings.longPressMillis);
     fireKeyEvent('a', 'Release');
     expect(getEditorText()).toBe('@');
+  });
+
+  test('overlapping presses type both keys in order', () => {
+    fireKeyEvent('k', 'Grant');
+    fireKeyEvent('k', 'Start', createTouch('i', 1));
+    fireKeyEvent('k', 'Release');
+    expect(getEditorText()).toBe('কি');
+  });
+
+  test('shift applies to the first of two overlapping presses', () => {
+    tapKeys(['mode', 'shift']);
+    fireKeyEvent('H', 'Grant');
+    fireKeyEvent('H', 'Start', createTouch('I', 1));
+    fireKeyEvent('h', 'Release');
+    expect(getEditorText()).toBe('Hi');
   });
 
   test('a touch that becomes a scroll types nothing', () => {

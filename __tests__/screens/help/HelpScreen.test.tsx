@@ -21,10 +21,7 @@ async function pressControl(label) {
 
 async function searchCheatSheet(query) {
   await pressControl('Cheat sheet');
-  fireEvent.changeText(
-    screen.getByLabelText('Search a letter or spelling'),
-    query,
-  );
+  fireEvent.changeText(screen.getByLabelText('Search for a letter'), query);
 }
 
 test('the guide explains the system privacy warning', () => {

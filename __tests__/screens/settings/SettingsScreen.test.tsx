@@ -7,14 +7,19 @@ import {
   getSuggestionTexts,
   tapKeys,
 } from '../../../test/inAppKeyboard';
-import { openScreen, renderApp } from '../../../test/renderApp';
+import {
+  openScreen,
+  renderApp,
+  waitForServices,
+} from '../../../test/renderApp';
 
 jest.useFakeTimers();
 
+let assets;
 let store;
 
 beforeEach(async () => {
-  ({ store } = await renderApp());
+  ({ assets, store } = await renderApp());
   await openScreen('Settings');
 });
 
@@ -72,15 +77,32 @@ describe('the preview', () => {
     expect(getPreviewHeight()).toBeGreaterThan(mediumHeight);
   });
 
-  test('has an empty strip when suggestions are off', () => {
+  test('loads the dictionary only after a key press', async () => {
+    expect(assets.readText).not.toHaveBeenCalledWith('assameseWords.json');
+    tapKeys('m');
+    await waitForServices();
+    expect(assets.readText).toHaveBeenCalledWith('assameseWords.json');
+  });
+
+  test('discards its text when another screen opens', async () => {
+    tapKeys('m');
+    await openScreen('Help');
+    await openScreen('Settings');
+    expect(getEditorText()).toBe('');
+  });
+
+  test('has an empty strip when suggestions are off', async () => {
     pressControl('Suggestions');
     tapKeys('ma');
+    await waitForServices();
     expect(getSuggestionTexts()).toEqual([]);
   });
 
-  test('corrects the example that "Space picks the best word" gives', () => {
+  test('corrects the example that "Space picks the best word" gives', async () => {
     pressControl('Space picks the best word');
-    tapKeys([...'bhal', 'space']);
+    tapKeys('bhal');
+    await waitForServices();
+    tapKeys(['space']);
     expect(getEditorText()).toBe('ভাল ');
   });
 });

@@ -4,6 +4,7 @@ import type { EditorState } from '../../engine/session/InMemoryEditor';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { TEXT_VARIANTS, type TextVariant } from '../../styles/tokens';
 import { getTextStyle } from '../../styles/typography';
+import { AppText } from '../AppText';
 
 /** An inline view stands on the baseline; a caret reaches below it. */
 const CARET_DESCENT_RATIO = 0.2;
@@ -52,7 +53,15 @@ export function EditorText({
           )}
         </Text>
         <View style={[styles.caret, caretStyle]} />
-        {text === '' && <Text style={styles.placeholder}>{placeholder}</Text>}
+        {text === '' && (
+          <AppText
+            variant={variant}
+            color="secondaryText"
+            style={{ lineHeight: textStyle.lineHeight }}
+          >
+            {placeholder}
+          </AppText>
+        )}
       </Text>
     </ScrollView>
   );
@@ -62,6 +71,5 @@ const useStyles = createThemedStyles(colors => ({
   scrollView: { flexBasis: 0 },
   text: { color: colors.text },
   composingText: { textDecorationLine: 'underline' },
-  placeholder: { color: colors.secondaryText },
   caret: { width: 2, backgroundColor: colors.outline },
 }));

@@ -1,6 +1,7 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Key } from '../../keyboard/types';
+import { findKeyAt, positionKeys, type Point } from './geometry';
 import { HoldMenu } from './HoldMenu';
 import {
   KeyboardStyleContext,
@@ -9,6 +10,7 @@ import {
 import { KeyGrid } from './KeyGrid';
 import { SuggestionStrip } from './SuggestionStrip';
 import type { KeyboardBinding } from './useKeyboardController';
+import type { KeyCallbacks } from './useKeyGesture';
 
 interface InAppKeyboardProps {
   keyboard: KeyboardBinding;
@@ -25,15 +27,25 @@ export function InAppKeyboard({
   const [width, setWidth] = useState<number | null>(null);
   const style = useResolvedKeyboardStyle(assets, state.layout, width);
   const { stripHeight, padding } = style.metrics;
-  const pressKey = useCallback(
-    (key: Key) => {
+  const callbacks = useMemo<KeyCallbacks>(() => {
+    function pressKey(key: Key): void {
       controller.pressKey(key);
       if (key.action === 'globe') {
         onGlobePress();
       }
-    },
-    [controller, onGlobePress],
-  );
+    }
+
+    /** Reads the controller, because the previous key may have changed the page since the last render. */
+    function pressKeyAt(point: Point): void {
+      const keys = positionKeys(assets.layouts, controller.getState(), style);
+      const key = findKeyAt(keys, point);
+      if (key) {
+        pressKey(key);
+      }
+    }
+
+    return { pressKey, pressKeyAt };
+  }, [assets, controller, style, onGlobePress]);
 
   return (
     <KeyboardStyleContext value={style}>
@@ -57,7 +69,7 @@ export function InAppKeyboard({
           mode={state.mode}
           shift={state.shift}
           page={state.page}
-          onPressKey={pressKey}
+          callbacks={callbacks}
         />
         {state.menu && <HoldMenu keyboard={keyboard} menu={state.menu} />}
       </View>

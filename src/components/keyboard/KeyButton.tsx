@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import type { KeyboardColors } from '../../keyboard/keyboardAssets';
-import type { Key } from '../../keyboard/types';
 import type { PositionedKey } from './geometry';
 import { useKeyboardStyle } from './keyboardStyle';
 import { KeyHint, KeyLabel } from './KeyLabel';
 import { KeyPopup } from './KeyPopup';
 import { getKeyName, type KeyStatus } from './spokenNames';
-import { useKeyGesture } from './useKeyGesture';
+import { useKeyGesture, type KeyCallbacks } from './useKeyGesture';
 
 /** Lowers a character, so that the signs above it clear the corner hint. */
 const HINT_CLEARANCE_RATIO = 0.13;
@@ -30,10 +29,10 @@ const KEY_COLORS = {
 interface KeyButtonProps {
   positionedKey: PositionedKey;
   status: KeyStatus;
-  onPressKey(key: Key): void;
+  callbacks: KeyCallbacks;
 }
 
-interface KeyCapProps extends Omit<KeyButtonProps, 'onPressKey'> {
+interface KeyCapProps extends Omit<KeyButtonProps, 'callbacks'> {
   isPressed: boolean;
 }
 
@@ -78,11 +77,11 @@ function KeyCap({
 export function KeyButton({
   positionedKey,
   status,
-  onPressKey,
+  callbacks,
 }: KeyButtonProps): ReactElement {
   const { key, bounds } = positionedKey;
   const { strings } = useKeyboardStyle();
-  const { touch, handlers } = useKeyGesture(positionedKey, onPressKey);
+  const { touch, handlers } = useKeyGesture(positionedKey, callbacks);
   // A screen reader offers the alternatives as actions, named by their labels.
   const alternativeActions = key.alternatives.map(alternative => ({
     name: alternative.label,
@@ -91,7 +90,7 @@ export function KeyButton({
 
   function performAccessibilityAction(event: AccessibilityActionEvent): void {
     const { actionName } = event.nativeEvent;
-    onPressKey(
+    callbacks.pressKey(
       key.alternatives.find(({ label }) => label === actionName) ?? key,
     );
   }

@@ -1,40 +1,32 @@
 import { memo, type ReactElement } from 'react';
-import { useSettings } from '../../context/SettingsContext';
 import type { KeyboardLayouts } from '../../keyboard/KeyboardLayouts';
-import type { Key, PageId } from '../../keyboard/types';
+import type { PageId } from '../../keyboard/types';
 import { positionKeys } from './geometry';
 import { useKeyboardStyle } from './keyboardStyle';
 import { KeyButton } from './KeyButton';
 import type { KeyStatus } from './spokenNames';
+import type { KeyCallbacks } from './useKeyGesture';
 
 interface KeyGridProps extends KeyStatus {
   layouts: KeyboardLayouts;
   page: PageId;
-  onPressKey(key: Key): void;
+  callbacks: KeyCallbacks;
 }
 
 function Keys({
   layouts,
   page,
-  onPressKey,
+  callbacks,
   ...status
 }: KeyGridProps): ReactElement[] {
   const style = useKeyboardStyle();
-  const { digitScript } = useSettings();
-  const rows = layouts.getPage({
-    layout: status.layout,
-    mode: status.mode,
-    page,
-    variant: 'inApp',
-    digitScript,
-    isTablet: style.isTablet,
-  });
-  return positionKeys(rows, style).map((positionedKey, index) => (
+  const keys = positionKeys(layouts, { ...status, page }, style);
+  return keys.map((positionedKey, index) => (
     <KeyButton
       key={index}
       positionedKey={positionedKey}
       status={status}
-      onPressKey={onPressKey}
+      callbacks={callbacks}
     />
   ));
 }

@@ -111,8 +111,8 @@ export class KeyboardController {
     });
   }
 
-  commitComposition = (): void => {
-    this.runCommand(() => this.session.commitComposition());
+  clearText = (): void => {
+    this.setText('', { start: 0, end: 0 });
   };
 
   pressKey({ action, text }: Pick<Key, 'action' | 'text'>): void {

@@ -1,7 +1,14 @@
-import type { Key, KeyRow } from '../../keyboard/types';
+import type { KeyboardLayouts } from '../../keyboard/KeyboardLayouts';
+import type { Key, PageQuery } from '../../keyboard/types';
 import type { KeyboardStyle } from './keyboardStyle';
 
 export const POPUP_MARGIN = 2;
+
+/** A position in dp, relative to the whole keyboard. */
+export interface Point {
+  x: number;
+  y: number;
+}
 
 /** A rectangle in dp, relative to the whole keyboard. */
 export interface Bounds {
@@ -22,9 +29,19 @@ export function clampValue(value: number, min: number, max: number): number {
 }
 
 export function positionKeys(
-  rows: KeyRow[],
+  layouts: KeyboardLayouts,
+  { layout, mode, page }: Pick<PageQuery, 'layout' | 'mode' | 'page'>,
   style: KeyboardStyle,
 ): PositionedKey[] {
+  const { digitScript, isTablet } = style;
+  const rows = layouts.getPage({
+    layout,
+    mode,
+    page,
+    variant: 'inApp',
+    digitScript,
+    isTablet,
+  });
   const { padding, stripHeight } = style.metrics;
   const height = style.keyAreaHeight / rows.length;
   return rows.flatMap(({ indent, keys }, rowIndex) => {
@@ -38,6 +55,16 @@ export function positionKeys(
       return { key, bounds };
     });
   });
+}
+
+export function findKeyAt(
+  keys: PositionedKey[],
+  { x, y }: Point,
+): Key | undefined {
+  return keys.find(
+    ({ bounds: { left, top, width, height } }) =>
+      x >= left && x < left + width && y >= top && y < top + height,
+  )?.key;
 }
 
 /** A popup's first cell is above its key, and the others extend towards the middle. */

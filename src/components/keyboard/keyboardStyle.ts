@@ -4,7 +4,7 @@ import { useLanguage } from '../../context/LanguageContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useRequiredContext } from '../../context/useRequiredContext';
-import type { LayoutId } from '../../engine/types';
+import type { LayoutId, Script } from '../../engine/types';
 import { useFormFactor } from '../../hooks/useFormFactor';
 import type {
   KeyboardAssets,
@@ -23,6 +23,7 @@ export interface KeyboardStyle {
   colors: KeyboardColors;
   metrics: KeyboardMetrics;
   strings: KeyboardStrings;
+  digitScript: Script;
   isTablet: boolean;
   width: number;
   keyAreaHeight: number;
@@ -42,7 +43,8 @@ export function useResolvedKeyboardStyle(
 ): KeyboardStyle {
   const { scheme } = useTheme();
   const language = useLanguage();
-  const heightScale = theme.heightScales[useSettings().height];
+  const { digitScript, height: heightSetting } = useSettings();
+  const heightScale = theme.heightScales[heightSetting];
   const { width, height } = useWindowDimensions();
   const formFactor = useFormFactor();
   return useMemo(() => {
@@ -52,6 +54,7 @@ export function useResolvedKeyboardStyle(
       colors: theme.colors[scheme],
       metrics,
       strings: strings[language],
+      digitScript,
       isTablet: formFactor === 'tablet',
       width: measuredWidth ?? width,
       keyAreaHeight: Math.min(
@@ -67,6 +70,7 @@ export function useResolvedKeyboardStyle(
     scheme,
     language,
     layout,
+    digitScript,
     heightScale,
     formFactor,
     width,

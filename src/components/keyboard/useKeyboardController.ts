@@ -16,14 +16,17 @@ export interface KeyboardBinding {
   retryDictionary?: () => void;
 }
 
+/** Parsing the dictionary blocks the JavaScript thread. */
+export type DictionaryLoading = 'onMount' | 'onFirstKey';
+
 /** Creates a controller that follows `layout`, the settings and the stored words. */
 export function useKeyboardController(
   assets: TypingAssets,
   layout: LayoutId,
+  dictionaryLoading: DictionaryLoading,
 ): KeyboardBinding {
   const { store } = useServices();
   const settings = useSettings();
-  const languageData = useAsset(loadLanguageData);
   const [controller] = useState(
     () =>
       new KeyboardController(
@@ -32,6 +35,14 @@ export function useKeyboardController(
         settings,
         layout,
       ),
+  );
+  const state = useSyncExternalStore(
+    controller.listeners.subscribe,
+    controller.getState,
+  );
+  const languageData = useAsset(
+    loadLanguageData,
+    dictionaryLoading === 'onMount' || state.editor.text !== '',
   );
 
   useEffect(() => controller.setLayout(layout), [controller, layout]);
@@ -49,10 +60,7 @@ export function useKeyboardController(
   return {
     assets,
     controller,
-    state: useSyncExternalStore(
-      controller.listeners.subscribe,
-      controller.getState,
-    ),
+    state,
     retryDictionary:
       languageData.status === 'error' && settings.suggestions
         ? languageData.retry

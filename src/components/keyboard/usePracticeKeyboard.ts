@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { LAYOUT_IDS, type LayoutId } from '../../engine/types';
 import type { TypingAssets } from './TypingAssetsLoader';
 import {
   useKeyboardController,
+  type DictionaryLoading,
   type KeyboardBinding,
 } from './useKeyboardController';
 
@@ -17,18 +17,16 @@ interface PracticeKeyboard {
 export function usePracticeKeyboard(
   assets: TypingAssets,
   defaultLayout: LayoutId,
+  dictionaryLoading: DictionaryLoading,
 ): PracticeKeyboard {
   const [selectedLayout, selectLayout] = useState<LayoutId | null>(null);
   const layout = selectedLayout ?? defaultLayout;
-  const keyboard = useKeyboardController(assets, layout);
+  const keyboard = useKeyboardController(assets, layout, dictionaryLoading);
   const selectNextLayout = useCallback(() => {
     selectLayout(
       LAYOUT_IDS[(LAYOUT_IDS.indexOf(layout) + 1) % LAYOUT_IDS.length],
     );
   }, [layout]);
-
-  // Coming back from another screen is a change of focus, which commits the buffer.
-  useFocusEffect(keyboard.controller.commitComposition);
 
   return { keyboard, selectLayout, selectNextLayout };
 }

@@ -15,7 +15,7 @@ export const helpStrings = defineStrings({
     tips: {
       everydaySpelling: {
         title: 'Spell it your way',
-        text: 'On Phonetic, type “moi” or “bhal” and tap মই or ভাল above the keys.',
+        text: 'On Phonetic, write as you do in chat. Type “moi” or “oxom”, then tap মই or অসম above the keys. Space keeps the underlined text, unless you turn on “Space picks the best word” in Settings.',
       },
       separateConsonants: {
         title: 'Keep consonants apart',
@@ -53,7 +53,7 @@ export const helpStrings = defineStrings({
         text: 'Your settings and last export date. The words you save, with their Latin spelling, when you added and last chose them, and how often. The words you hide, and when. Nothing else.',
       },
     },
-    searchLabel: 'Search a letter or spelling',
+    searchLabel: 'Search for a letter',
     columns: { latin: 'Type', output: 'Get', example: 'Example' },
     ruleKinds: {
       vowel: 'Vowels',
@@ -98,7 +98,7 @@ export const helpStrings = defineStrings({
     tips: {
       everydaySpelling: {
         title: 'নিজৰ ধৰণে বানান কৰক',
-        text: 'ধ্বনিভিত্তিকত “moi” বা “bhal” লিখি বুটামৰ ওপৰত থকা মই বা ভাল টিপক।',
+        text: 'ধ্বনিভিত্তিকত চেটত লিখাৰ দৰেই লিখক। “moi” বা “oxom” লিখি বুটামৰ ওপৰত থকা মই বা অসম টিপক। ছেটিঙত “স্পেচে উপযুক্ত শব্দ বাছে” অন নকৰিলে স্পেচে তলত আঁচ থকা লিখনিটোৱেই ৰাখে।',
       },
       separateConsonants: {
         title: 'ব্যঞ্জন পৃথকে ৰাখক',
@@ -136,7 +136,7 @@ export const helpStrings = defineStrings({
         text: 'আপোনাৰ ছেটিং আৰু শেষ ৰপ্তানিৰ তাৰিখ। আপুনি সাঁচি থোৱা শব্দ, সেইবোৰৰ লেটিন বানান, যোগ কৰা আৰু শেষবাৰ বছাৰ সময়, আৰু কিমানবাৰ বাছিলে। আপুনি লুকুওৱা শব্দ আৰু লুকুওৱাৰ সময়। আন একো নহয়।',
       },
     },
-    searchLabel: 'আখৰ বা বানান বিচাৰক',
+    searchLabel: 'আখৰ বিচাৰক',
     columns: { latin: 'লিখক', output: 'পাব', example: 'উদাহৰণ' },
     ruleKinds: {
       vowel: 'স্বৰবৰ্ণ',

@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const tryItStrings = defineStrings({
   en: {
     placeholder: 'Type here',
-    examplesLabel: 'Examples to try',
+    suggestion: 'suggestion',
     clear: 'Clear',
     notSaved: 'Not saved',
     formatLayout: (layoutName: string): string => `Layout: ${layoutName}`,
@@ -14,7 +14,7 @@ export const tryItStrings = defineStrings({
   },
   as: {
     placeholder: 'ইয়াত লিখক',
-    examplesLabel: 'লিখি চাবলৈ উদাহৰণ',
+    suggestion: 'পৰামৰ্শ',
     clear: 'মচক',
     notSaved: 'সাঁচি ৰখা নহয়',
     formatLayout: layoutName => `লেআউট: ${layoutName}`,

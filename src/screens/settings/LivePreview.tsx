@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { EditorText } from '../../components/keyboard/EditorText';
 import { InAppKeyboard } from '../../components/keyboard/InAppKeyboard';
@@ -23,7 +24,11 @@ export function LivePreview({ assets }: LivePreviewProps): ReactElement {
   const { keyboard, selectNextLayout } = usePracticeKeyboard(
     assets,
     defaultLayout ?? 'phonetic',
+    'onFirstKey',
   );
+  const { clearText } = keyboard.controller;
+  // The cleanup discards the typed text when the user leaves Settings.
+  useFocusEffect(useCallback(() => clearText, [clearText]));
   const height = EDITOR_LINE_HEIGHT * useWindowDimensions().fontScale;
   return (
     <View style={styles.preview}>

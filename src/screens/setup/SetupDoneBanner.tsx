@@ -18,6 +18,7 @@ export function SetupDoneBanner(): ReactElement {
   return (
     <Card aria-live="polite" style={styles.banner}>
       <WrappingRow
+        textKind="sentence"
         leading={<Icon name="checkmark-circle" size={32} color="onPrimary" />}
         trailing={
           <Button

@@ -39,7 +39,6 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
   },

@@ -29,6 +29,7 @@ export function PracticeView({ assets }: PracticeViewProps): ReactElement {
   const { keyboard, selectLayout, selectNextLayout } = usePracticeKeyboard(
     assets,
     'phonetic',
+    'onMount',
   );
   const { editor, layout, mode } = keyboard.state;
   const layoutChoice = (
@@ -46,20 +47,15 @@ export function PracticeView({ assets }: PracticeViewProps): ReactElement {
       <SafeAreaProvider>
         <Screen>
           <OtherKeyboardNotice />
-          <EditorCard
-            layout={layout}
-            onClear={() =>
-              keyboard.controller.setText('', { start: 0, end: 0 })
-            }
-          >
+          <EditorCard layout={layout} onClear={keyboard.controller.clearText}>
             <EditorText
               editor={editor}
               variant="editor"
               placeholder={strings.placeholder}
             />
           </EditorCard>
-          <KeyboardStatusRow layout={layout} mode={mode} />
           {!isSideBySide && layoutChoice}
+          <KeyboardStatusRow layout={layout} mode={mode} />
         </Screen>
       </SafeAreaProvider>
       <SafeAreaView

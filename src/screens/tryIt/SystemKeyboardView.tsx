@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AppTextInput } from '../../components/AppTextInput';
 import { Button } from '../../components/Button';
@@ -29,11 +28,20 @@ export function SystemKeyboardView({
   const isCompact = useFormFactor() === 'phoneLandscape';
   const input = useRef<TextInput>(null);
   const [isInputFocused, setIsInputFocused] = useState(false);
+  const [isEmpty, setIsEmpty] = useState(true);
   // Without the focus, the last reported mode belongs to some other field.
   const mode =
     isInputFocused && activeKeyboard ? activeKeyboard.mode : defaultMode;
 
-  useFocusEffect(useCallback(() => input.current?.focus(), []));
+  function handleTextChange(text: string): void {
+    setIsEmpty(text === '');
+    onEdit();
+  }
+
+  function clearText(): void {
+    input.current?.clear();
+    setIsEmpty(true);
+  }
 
   return (
     <Screen>
@@ -42,16 +50,18 @@ export function SystemKeyboardView({
         <EditorCard
           isCompact={isCompact}
           layout={defaultLayout ?? 'phonetic'}
-          onClear={() => input.current?.clear()}
+          onClear={clearText}
         >
           {/* A controlled value would reset the composing text, and autoCorrect={false} would empty the strip. */}
           <AppTextInput
             ref={input}
             multiline
+            autoFocus
             aria-label={strings.placeholder}
             placeholder={strings.placeholder}
             autoComplete="off"
-            onChangeText={onEdit}
+            isEmpty={isEmpty}
+            onChangeText={handleTextChange}
             onFocus={() => setIsInputFocused(true)}
             onBlur={() => setIsInputFocused(false)}
             style={styles.input}

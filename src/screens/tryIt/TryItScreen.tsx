@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { TypingAssetsLoader } from '../../components/keyboard/TypingAssetsLoader';
 import { LoadingState } from '../../components/LoadingState';
@@ -5,7 +6,7 @@ import { useKeyboardStatus } from '../../context/KeyboardStatusContext';
 import { PracticeView } from './PracticeView';
 import { SystemKeyboardView } from './SystemKeyboardView';
 
-export function TryItScreen(): ReactElement {
+function TryItContent(): ReactElement {
   const { statuses, defaultLayout } = useKeyboardStatus();
   // A field that was typed in stays when the keyboard changes, so its text is not lost.
   const [isFieldInUse, setIsFieldInUse] = useState(false);
@@ -25,4 +26,9 @@ export function TryItScreen(): ReactElement {
       {assets => <PracticeView assets={assets} />}
     </TypingAssetsLoader>
   );
+}
+
+/** The drawer keeps its screens mounted. Leaving this one discards the typed text. */
+export function TryItScreen(): ReactElement | null {
+  return useIsFocused() ? <TryItContent /> : null;
 }

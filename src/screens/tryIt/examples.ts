@@ -3,6 +3,8 @@ import type { LayoutId } from '../../engine/types';
 interface Example {
   keys: string;
   result: string;
+  /** An everyday spelling: `result` is a suggestion, not the underlined preview. */
+  isSuggested?: boolean;
 }
 
 const LETTER_KEY_EXAMPLES: Example[] = [
@@ -14,8 +16,8 @@ const LETTER_KEY_EXAMPLES: Example[] = [
 export const EXAMPLES: Record<LayoutId, Example[]> = {
   phonetic: [
     { keys: 'namaskaar', result: 'নমস্কাৰ' },
-    { keys: 'asam', result: 'অসম' },
-    { keys: 'bhaal', result: 'ভাল' },
+    { keys: 'oxom', result: 'অসম', isSuggested: true },
+    { keys: 'mai', result: 'মই' },
   ],
   simple: LETTER_KEY_EXAMPLES,
   old: LETTER_KEY_EXAMPLES,
