@@ -50,7 +50,7 @@ class KeyboardController(
         getConnection = host::getEditorConnection,
         settings = data.settings,
         suggester = data.suggester,
-        onUserWordChosen = { word -> data.recordUse(word) },
+        onUserWordChosen = data::recordUse,
     )
     private val sceneBuilder: SceneBuilder = SceneBuilder(resources, session, ::invalidateScene)
     private val wordActions: WordActions = WordActions(resources, { style.strings }, ::handleNoticeChange)
@@ -81,6 +81,7 @@ class KeyboardController(
 
     /** For `onStartInput`. */
     fun startInput(field: FieldInfo, isRestart: Boolean) {
+        if (!isRestart) data.refreshSettings()
         val previousKind = session.policy.kind
         session.startInput(field, isRestart)
         // Some apps restart input after each edit, which must not drop the other thumb's key or stop backspace.
@@ -90,7 +91,7 @@ class KeyboardController(
 
     /** For `onStartInputView`. */
     fun startInputView() {
-        data.refresh()
+        data.refreshSuggester()
         reportActiveKeyboard()
     }
 

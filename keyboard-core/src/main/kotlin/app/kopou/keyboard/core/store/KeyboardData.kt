@@ -20,13 +20,16 @@ class KeyboardData(
     private val settingsRepository = SettingsRepository(store)
     private val hiddenWords = HiddenWordRepository(store)
     private val userWords = UserWordRepository(store, hiddenWords)
-    private val listeners = mutableListOf<() -> Unit>()
+    private val listeners = ListenerSet<Unit>()
 
     /** The input of the newest suggester. Only the background thread uses it. */
     private var suggesterInput: SuggesterInput? = null
 
-    /** Holds the defaults until the first read, and while the store is unavailable. */
-    var settings: Settings = Settings()
+    /**
+     * Holds the defaults while the store is unavailable. Only its first read is synchronous, so that the first frame
+     * has the user's theme, height and mode.
+     */
+    var settings: Settings = settingsRepository.readSettings()
         private set
 
     /** Null until the dictionary has loaded. */
@@ -34,26 +37,21 @@ class KeyboardData(
         private set
 
     init {
-        store.subscribe { refresh() }
-        refresh()
+        store.subscribe { key -> if (key == SETTINGS_KEY) refreshSettings() else refreshSuggester() }
+        refreshSuggester()
     }
 
     /** Calls [listener] after [settings] or [suggester] changes. */
-    fun subscribe(listener: () -> Unit): Subscription {
-        listeners.add(listener)
-        return Subscription { listeners.remove(listener) }
-    }
+    fun subscribe(listener: () -> Unit): Subscription = listeners.subscribe { listener() }
 
     /** Call this for each new field: no store listener fires when the device unlocks. */
-    fun refresh() {
-        scheduler.runInBackground(::reloadSettings)
-        scheduler.runInBackground(::reloadSuggester)
-    }
+    fun refreshSettings(): Unit = scheduler.runInBackground(::reloadSettings)
 
-    /** An invalid [latin] is dropped, since a composing buffer can exceed [MAX_LATIN_LENGTH]. */
+    /** Call this when the keyboard opens, for the same reason as [refreshSettings]. */
+    fun refreshSuggester(): Unit = scheduler.runInBackground(::reloadSuggester)
+
     fun saveWord(word: String, latin: String?, onResult: (WordChangeError?) -> Unit) {
-        val validLatin = latin?.takeIf { validateLatin(it) == null }
-        runWrite(onResult) { userWords.addWord(word, detectScript(word), validLatin) }
+        runWrite(onResult) { userWords.addWord(word, detectScript(word), latin) }
     }
 
     fun hideWord(word: String, onResult: (WordChangeError?) -> Unit) {
@@ -70,8 +68,9 @@ class KeyboardData(
         }
     }
 
-    fun recordUse(word: String, onResult: (WordChangeError?) -> Unit = {}) {
-        runWrite(onResult) {
+    /** A failure is not reported, since it costs only one use count. */
+    fun recordUse(word: String) {
+        runWrite(onResult = {}) {
             userWords.recordUse(word)
             null
         }
@@ -91,7 +90,7 @@ class KeyboardData(
         scheduler.runOnMainThread {
             if (newSettings != settings) {
                 settings = newSettings
-                notifyListeners()
+                listeners.notifyListeners(Unit)
             }
         }
     }
@@ -105,11 +104,7 @@ class KeyboardData(
         suggesterInput = input
         scheduler.runOnMainThread {
             suggester = newSuggester
-            notifyListeners()
+            listeners.notifyListeners(Unit)
         }
-    }
-
-    private fun notifyListeners() {
-        for (listener in listeners.toList()) listener()
     }
 }

@@ -2,6 +2,9 @@ package app.kopou.keyboard.core.store
 
 import java.io.IOException
 
+/** What [KeyValueStore.getString] returns for malformed UTF-8. */
+private const val REPLACEMENT_CHARACTER = '\uFFFD'
+
 /**
  * The store that the app and the keyboard share. A process must hold one instance, because
  * [compareAndSet] excludes only the writers that use the same instance.
@@ -20,7 +23,10 @@ class SharedStore(private val openStore: () -> KeyValueStore?) {
     fun compareAndSet(key: String, expectedValue: String?, newValue: String): Boolean {
         synchronized(writeLock) {
             val value = store.getString(key)
-            if (value != expectedValue && value?.let(::truncateAtCorruption) != expectedValue) return false
+            if (value != expectedValue) {
+                if (value != null && expectedValue != null) repairEncoding(key, value)
+                return false
+            }
             store.setString(key, newValue)
         }
         reportChange(key)
@@ -32,10 +38,13 @@ class SharedStore(private val openStore: () -> KeyValueStore?) {
 
     /** Calls [listener] on the writer's thread after each write. */
     fun subscribe(listener: (key: String) -> Unit): Subscription = listeners.subscribe(listener)
-}
 
-/**
- * Returns the part of a corrupt [value] that JavaScript can pass back as its expected value. Hermes ends a string
- * at malformed UTF-8, which the JVM decodes as U+FFFD, and JNI ends it at NUL.
- */
-private fun truncateAtCorruption(value: String): String = value.takeWhile { it != '\uFFFD' && it != '\u0000' }
+    /**
+     * JavaScript cannot pass a value with damaged bytes back whole: Hermes ends a string at malformed UTF-8, and JNI
+     * ends it at NUL. Storing U+FFFD for those bytes lets the caller's retry read, compare and copy the whole value.
+     */
+    private fun repairEncoding(key: String, value: String) {
+        val repairedValue = value.replace('\u0000', REPLACEMENT_CHARACTER)
+        if (REPLACEMENT_CHARACTER in repairedValue) store.setString(key, repairedValue)
+    }
+}

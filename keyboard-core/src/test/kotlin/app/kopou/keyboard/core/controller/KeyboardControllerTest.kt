@@ -16,6 +16,7 @@ import org.junit.jupiter.params.ParameterizedTest
 import org.junit.jupiter.params.provider.EnumSource
 import kotlin.test.Test
 import kotlin.test.assertEquals
+import kotlin.test.assertTrue
 
 class KeyboardControllerTest {
     private val keyboard = KeyboardDriver()
@@ -27,13 +28,9 @@ class KeyboardControllerTest {
     fun `the height is the same on every page and in both modes`(layout: LayoutId): Unit =
         with(KeyboardDriver(layout)) {
             val expectedHeight = controller.measureHeight(PHONE.widthPixels)
-            for (action in listOf(
-                KeyAction.SHIFT,
-                KeyAction.MODE,
-                KeyAction.SYMBOLS,
-                KeyAction.MORE_SYMBOLS,
-                KeyAction.EMOJI,
-            )) {
+            val actions =
+                listOf(KeyAction.SHIFT, KeyAction.MODE, KeyAction.SYMBOLS, KeyAction.MORE_SYMBOLS, KeyAction.EMOJI)
+            for (action in actions) {
                 tapKey(action)
                 assertEquals(expectedHeight, controller.measureHeight(PHONE.widthPixels))
             }
@@ -138,5 +135,14 @@ class KeyboardControllerTest {
         host.repaintCount = 0
         addUserWord("ৰঙালী")
         assertEquals(0, host.repaintCount)
+    }
+
+    @Test
+    fun `settings that became readable on unlock apply before the view opens`(): Unit = with(keyboard) {
+        controller.finishInputView()
+        keyValueStore.values["settings"] = """{"theme":"dark"}"""
+        controller.startInput(editor.createFieldInfo(), isRestart = false)
+        scheduler.runUntilIdle()
+        assertTrue(controller.isDarkTheme)
     }
 }

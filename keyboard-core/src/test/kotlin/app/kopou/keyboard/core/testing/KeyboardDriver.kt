@@ -73,7 +73,7 @@ internal class KeyboardDriver(
 
     fun changeSettings(settings: Settings) {
         keyValueStore.setString(SETTINGS_KEY, Json.encodeToString(settings))
-        data.refresh()
+        store.reportChange(SETTINGS_KEY)
         scheduler.runUntilIdle()
     }
 
