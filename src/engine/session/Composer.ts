@@ -3,11 +3,14 @@ import type { Transliterator } from '../transliteration/Transliterator';
 import { getDeletionLength } from './deletion';
 import { findRewrite } from './keyOutput';
 import type { TextEditor } from './TextEditor';
-import { endsWithConsonant, startsWithSpace } from './wordContext';
+import {
+  canStartWord,
+  endsWithConsonant,
+  isSpace,
+  isTrailingPunctuation,
+} from './wordContext';
 
 const MAX_BUFFER_LENGTH = 120;
-/** Punctuation that follows a word without a space. */
-const TRAILING_PUNCTUATION = '.,?!:;।॥…)]}”’';
 
 /** The word in progress on Phonetic. */
 export interface Composition {
@@ -19,15 +22,17 @@ export interface Composition {
   allowsAutoCorrection: boolean;
 }
 
-/** An automatic edit that only the next key can take back. */
-type ReversibleEdit =
-  | { kind: 'autoSpace' }
+/** An edit that the keyboard made by itself, and that only the next key can undo or complete. */
+type AutomaticEdit =
+  | { kind: 'insertedSpace' }
+  // A separator follows the chosen word, so its space is inserted only if another word starts.
+  | { kind: 'deferredSpace' }
   | { kind: 'autoCorrection'; insertedText: string; composition: Composition };
 
 /** Turns typed text and chosen words into edits, and holds the Latin buffer. */
 export class Composer {
   private readonly signKeys: Set<string>;
-  private reversibleEdit: ReversibleEdit | null = null;
+  private automaticEdit: AutomaticEdit | null = null;
   private currentComposition: Composition | null = null;
 
   constructor(
@@ -49,6 +54,7 @@ export class Composer {
   }
 
   appendToBuffer(text: string): void {
+    this.insertDeferredSpace(text);
     const current = this.composition ?? {
       buffer: '',
       preview: '',
@@ -64,17 +70,20 @@ export class Composer {
 
   /** Underlines `consonant` as the text that a conjunct would replace. */
   composeConsonant(consonant: string): void {
+    this.insertDeferredSpace(consonant);
     this.commitPreview();
     this.editor.setComposingText(consonant);
   }
 
-  insertText(text: string): void {
+  insertAtCursor(text: string): void {
+    this.insertDeferredSpace(text);
+    const precedingText = this.editor.getTextBeforeCursor();
     const replacesAutoSpace =
-      this.reversibleEdit?.kind === 'autoSpace' &&
-      TRAILING_PUNCTUATION.includes(text);
+      this.automaticEdit?.kind === 'insertedSpace' &&
+      (text === ' ' || isTrailingPunctuation(text, precedingText));
     const replacement = replacesAutoSpace
       ? text
-      : findRewrite(this.editor.getTextBeforeCursor(), text);
+      : findRewrite(precedingText, text);
     if (replacement === null || this.editor.hasSelection()) {
       this.replaceText(0, text);
     } else {
@@ -88,9 +97,15 @@ export class Composer {
   }
 
   insertAutoSpace(): void {
-    if (!startsWithSpace(this.editor.getTextAfterCursor())) {
+    const nextCharacter = this.editor.getTextAfterCursor().charAt(0);
+    if (
+      isSpace(nextCharacter) ||
+      isTrailingPunctuation(nextCharacter, this.editor.getTextBeforeCursor())
+    ) {
+      this.automaticEdit = { kind: 'deferredSpace' };
+    } else {
       this.replaceText(0, ' ');
-      this.reversibleEdit = { kind: 'autoSpace' };
+      this.automaticEdit = { kind: 'insertedSpace' };
     }
   }
 
@@ -103,7 +118,7 @@ export class Composer {
     const insertedText = `${word} `;
     this.replaceText(composition.preview.length, insertedText);
     if (word !== composition.preview) {
-      this.reversibleEdit = {
+      this.automaticEdit = {
         kind: 'autoCorrection',
         insertedText,
         composition,
@@ -111,9 +126,9 @@ export class Composer {
     }
   }
 
-  deleteBackward(): void {
+  deleteBeforeCursor(): void {
     const current = this.composition;
-    const lastEdit = this.reversibleEdit;
+    const lastEdit = this.automaticEdit;
     if (lastEdit?.kind === 'autoCorrection') {
       this.replaceText(lastEdit.insertedText.length, '');
       this.showBuffer(
@@ -140,9 +155,26 @@ export class Composer {
     this.resetState();
   }
 
+  /** Keeps an automatic space replaceable, since the other mode has other punctuation. */
+  commitForModeChange(): void {
+    const spaceEdit =
+      this.automaticEdit?.kind === 'autoCorrection' ? null : this.automaticEdit;
+    this.commitPreview();
+    this.automaticEdit = spaceEdit;
+  }
+
   private resetState(): void {
     this.currentComposition = null;
-    this.reversibleEdit = null;
+    this.automaticEdit = null;
+  }
+
+  private insertDeferredSpace(typedText: string): void {
+    if (
+      this.automaticEdit?.kind === 'deferredSpace' &&
+      canStartWord(typedText)
+    ) {
+      this.replaceText(0, ' ');
+    }
   }
 
   private showBuffer(current: Composition, buffer: string): void {
@@ -152,6 +184,6 @@ export class Composer {
     );
     this.editor.setComposingText(preview);
     this.currentComposition = { ...current, buffer, preview };
-    this.reversibleEdit = null;
+    this.automaticEdit = null;
   }
 }

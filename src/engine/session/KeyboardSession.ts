@@ -37,7 +37,8 @@ export class KeyboardSession {
   private suggester: Suggester | null;
   private capitalization: Capitalization = 'none';
   private toggledMode: Script | null = null;
-  private shiftState: ShiftState = 'off';
+  /** Null while auto-capitalization decides. */
+  private manualShift: ShiftState | null = null;
   private cachedStrip: Strip | null = null;
 
   constructor(options: KeyboardSessionOptions) {
@@ -54,7 +55,7 @@ export class KeyboardSession {
   }
 
   get shift(): ShiftState {
-    return this.shiftState;
+    return this.manualShift ?? (this.needsAutoCapital() ? 'once' : 'off');
   }
 
   /** The Latin buffer. */
@@ -69,7 +70,6 @@ export class KeyboardSession {
   setSettings(settings: Settings): void {
     if (settings !== this.settings) {
       this.settings = settings;
-      this.updateShift();
       this.refreshSuggestions();
     }
   }
@@ -83,7 +83,7 @@ export class KeyboardSession {
   startInput(capitalization: Capitalization = 'none'): void {
     this.capitalization = capitalization;
     this.toggledMode = null;
-    this.shiftState = 'off';
+    this.manualShift = null;
     this.commitComposition();
   }
 
@@ -114,7 +114,7 @@ export class KeyboardSession {
       } else if (this.settings.suggestions && isBaseConsonant) {
         this.composer.composeConsonant(text);
       } else {
-        this.composer.insertText(text);
+        this.composer.insertAtCursor(text);
       }
     });
   }
@@ -127,32 +127,32 @@ export class KeyboardSession {
       if (correction) {
         this.composer.applyAutoCorrection(correction.text);
       } else {
-        this.composer.insertText(' ');
+        this.composer.insertAtCursor(' ');
       }
     });
   }
 
   pressBackspace(): void {
-    this.runEdit(() => this.composer.deleteBackward());
+    this.runEdit(() => this.composer.deleteBeforeCursor());
   }
 
   pressEnter(): void {
-    this.runEdit(() => this.composer.insertText('\n'));
+    this.runEdit(() => this.composer.insertAtCursor('\n'));
   }
 
   pressShift(): void {
-    this.shiftState = this.shift === 'off' ? 'once' : 'off';
+    this.manualShift = this.shift === 'off' ? 'once' : 'off';
   }
 
   /** For the second tap of a double tap. */
   lockShift(): void {
-    this.shiftState = 'lock';
+    this.manualShift = 'lock';
   }
 
   toggleMode(): void {
-    this.commitComposition();
+    this.runEdit(() => this.composer.commitForModeChange());
     this.toggledMode = this.mode === 'as' ? 'en' : 'as';
-    this.shiftState = 'off';
+    this.manualShift = 'off';
   }
 
   /** Ignores a `suggestion` that has left the strip since it was drawn. */
@@ -185,19 +185,22 @@ export class KeyboardSession {
 
   private runEdit(edit: () => void): void {
     edit();
-    this.updateShift();
+    this.releaseShift();
     this.refreshSuggestions();
   }
 
-  private updateShift(): void {
-    if (this.shift === 'lock') {
-      return;
+  private releaseShift(): void {
+    if (this.manualShift !== 'lock') {
+      this.manualShift = null;
     }
-    const isArmed =
+  }
+
+  private needsAutoCapital(): boolean {
+    return (
       this.mode === 'en' &&
       this.settings.autoCapEn &&
-      shouldCapitalize(this.editor.getTextBeforeCursor(), this.capitalization);
-    this.shiftState = isArmed ? 'once' : 'off';
+      shouldCapitalize(this.editor.getTextBeforeCursor(), this.capitalization)
+    );
   }
 
   private getStrip(): Strip {

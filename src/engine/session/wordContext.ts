@@ -7,6 +7,11 @@ import {
 } from '../text/characters';
 
 const APOSTROPHES = "'\u2019\u02BC";
+const TRAILING_PUNCTUATION = [...'.,?!:;।॥…)]}”’'];
+const STRAIGHT_QUOTE = '"';
+const ACCENTED_LETTER = /[À-ÖØ-öø-ž]/;
+/** A digit or a letter, but no sign. */
+const WORD_START = /^[A-Za-z0-9অ-হ\u09DC-\u09DFৰৱ০-৯]/;
 
 /** Web editors store a trailing space as U+00A0. */
 export function isSpace(character: string): boolean {
@@ -14,7 +19,11 @@ export function isSpace(character: string): boolean {
 }
 
 function isLetterOrSign(character: string): boolean {
-  return isAssameseLetterOrSign(character) || isLatinLetter(character);
+  return (
+    isAssameseLetterOrSign(character) ||
+    isLatinLetter(character) ||
+    ACCENTED_LETTER.test(character)
+  );
 }
 
 function isWordCharacter(character: string): boolean {
@@ -54,8 +63,21 @@ export function startsWithWord(text: string): boolean {
   return isLetterOrSign(text.charAt(0));
 }
 
-export function startsWithSpace(text: string): boolean {
-  return isSpace(text.charAt(0));
+export function canStartWord(text: string): boolean {
+  return WORD_START.test(text);
+}
+
+/** Tests whether `text` follows a word without a space. A straight quote does when it closes one on its line. */
+export function isTrailingPunctuation(
+  text: string,
+  precedingText: string,
+): boolean {
+  if (text !== STRAIGHT_QUOTE) {
+    return TRAILING_PUNCTUATION.includes(text);
+  }
+  const line = precedingText.slice(precedingText.lastIndexOf('\n') + 1);
+  const quoteCount = line.split(STRAIGHT_QUOTE).length - 1;
+  return quoteCount % 2 === 1;
 }
 
 export function endsWithConsonant(text: string): boolean {

@@ -18,7 +18,9 @@ private const val COMPARED_LENGTH = 48
 internal class SurroundingTextCache(private val getConnection: () -> EditorConnection?) {
     private var cachedTextBefore: String? = null
     private var cachedTextAfter: String? = null
-    private var cachedHasSelection: Boolean? = null
+
+    var cachedHasSelection: Boolean? = null
+        private set
 
     val textBefore: String
         get() = cachedTextBefore ?: (readTextBefore() ?: UNKNOWN_TEXT).also { cachedTextBefore = it }
@@ -56,9 +58,12 @@ internal class SurroundingTextCache(private val getConnection: () -> EditorConne
         return readTextBefore()?.let { it.takeLast(length) == expectedText.takeLast(length) }
     }
 
-    /** Returns the end of [expectedText], at most one cluster, that the editor no longer has before its cursor. */
-    fun findMissingSuffix(expectedText: String): String {
-        val actualText = readTextBefore()?.takeLast(COMPARED_LENGTH) ?: return ""
+    /** Returns the text, at most one cluster, that the editor deleted beyond the last [deletedLength] cached units. */
+    fun findExcessDeletion(deletedLength: Int): String {
+        val actualText = readTextBefore()?.takeLast(COMPARED_LENGTH)
+        // Jetpack Compose returns the previous text until the batch edit ends.
+        if (actualText == null || actualText == textBefore.takeLast(COMPARED_LENGTH)) return ""
+        val expectedText = textBefore.dropLast(deletedLength)
         val missingLength = (0..getLastClusterLength(expectedText)).find { length ->
             expectedText.dropLast(length).takeLast(COMPARED_LENGTH) == actualText
         }

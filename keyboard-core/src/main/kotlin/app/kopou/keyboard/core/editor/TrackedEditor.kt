@@ -25,6 +25,9 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
     val textAfterCursor: String get() = cache.textAfter
     val hasSelection: Boolean get() = cache.hasSelection
 
+    /** Null when it is unknown. */
+    val cursorOffset: Int? get() = selection.cursorOffset
+
     fun startInput(initialSelection: EditorSelection, requiresKeyEvents: Boolean) {
         // A span can outlive a restart, and the next edit would replace its text.
         if (!requiresKeyEvents) getConnection()?.finishComposingText()
@@ -77,7 +80,7 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
     }
 
     /** Keeps the composing text and replaces the selection. */
-    fun insertText(text: String) {
+    fun insertAtCursor(text: String) {
         finishComposingText()
         trackEdit(0, text) { connection.commitText(text) }
     }
@@ -92,22 +95,21 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
         }
     }
 
-    fun deleteBackward() {
+    fun deleteBeforeCursor() {
+        // The read precedes the deletion, because an editor may not apply an edit until its batch ends.
+        if (!requiresKeyEvents) cache.refillTextBefore(cursorOffset)
         when {
-            hasSelection -> insertText("")
+            hasSelection -> insertAtCursor("")
             // Recipient and one-time-code fields react to the key event when they are empty.
             textBeforeCursor.isEmpty() -> connection.sendDownUpKeyEvents(KEYCODE_DEL)
             textBeforeCursor == UNKNOWN_TEXT -> sendKey(KEYCODE_DEL)
             composingText.isNotEmpty() -> deleteComposingText()
             requiresKeyEvents -> sendKey(KEYCODE_DEL)
-            else -> {
-                replaceCommittedText(getDeletionLength(textBeforeCursor), "")
-                cache.refillTextBefore(selection.cursorOffset)
-            }
+            else -> replaceCommittedText(getDeletionLength(textBeforeCursor), "")
         }
     }
 
-    fun performEditorAction(actionId: Int) = connection.performEditorAction(actionId)
+    fun performEditorAction(actionId: Int): Unit = connection.performEditorAction(actionId)
 
     fun sendKey(keyCode: Int) {
         connection.sendDownUpKeyEvents(keyCode)
@@ -119,7 +121,7 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
         val text = if (isForward) textAfterCursor else textBeforeCursor
         if (text.isEmpty() && !requiresKeyEvents && !hasSelection) return
         val distance = if (isForward) getFirstClusterLength(text) else -getLastClusterLength(text)
-        val offset = selection.cursorOffset?.takeIf(cache::agreesWithOffset)?.plus(distance)?.takeIf { it >= 0 }
+        val offset = cursorOffset?.takeIf(cache::agreesWithOffset)?.plus(distance)?.takeIf { it >= 0 }
         if (offset == null || text == UNKNOWN_TEXT || requiresKeyEvents || hasSelection) {
             sendKey(if (isForward) KEYCODE_DPAD_RIGHT else KEYCODE_DPAD_LEFT)
         } else {
@@ -164,9 +166,10 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
     }
 
     private fun isCursorAfterOwnText(reported: EditorSelection): Boolean = when {
-        reported.isRange -> false
+        // Cutting or collapsing a selection leaves the text before it unchanged.
+        reported.isRange || cache.cachedHasSelection == true -> false
         composingSpanLength > 0 && reported.hasComposingSpan -> reported.end == reported.composingEnd
-        else -> cache.matchesEditor() ?: (reported.end == selection.cursorOffset)
+        else -> cache.matchesEditor() ?: (reported.end == cursorOffset)
     }
 
     /** In an editor that drops the span, each new preview would be added to the previous one. */
@@ -187,14 +190,13 @@ internal class TrackedEditor(private val getConnection: () -> EditorConnection?)
     }
 
     private fun sendDeletion(length: Int) {
-        val text = textBeforeCursor
         if (requiresKeyEvents) {
             repeat(length) { connection.sendDownUpKeyEvents(KEYCODE_DEL) }
             return
         }
         connection.deleteSurroundingText(length, 0)
         // Some web editors widen a deletion to the whole cluster.
-        val missingText = if (splitsCluster(text, length)) cache.findMissingSuffix(text.dropLast(length)) else ""
+        val missingText = if (splitsCluster(textBeforeCursor, length)) cache.findExcessDeletion(length) else ""
         if (missingText.isNotEmpty()) connection.commitText(missingText)
     }
 

@@ -6,10 +6,7 @@ import app.kopou.keyboard.core.text.isLatinLetter
 import app.kopou.keyboard.core.transliteration.RuleKind
 import app.kopou.keyboard.core.transliteration.Transliterator
 
-const val MAX_BUFFER_LENGTH = 120
-
-/** Punctuation that follows a word without a space. */
-private const val TRAILING_PUNCTUATION = ".,?!:;।॥…)]}”’"
+private const val MAX_BUFFER_LENGTH = 120
 
 /** The word in progress on Phonetic. */
 internal data class Composition(
@@ -21,18 +18,21 @@ internal data class Composition(
     val allowsAutoCorrection: Boolean = true,
 )
 
-/** An automatic edit that only the next key can take back. */
-private sealed interface ReversibleEdit {
-    data object AutoSpace : ReversibleEdit
+/** An edit that the keyboard made by itself, and that only the next key can undo or complete. */
+private sealed interface AutomaticEdit {
+    data object InsertedSpace : AutomaticEdit
 
-    class AutoCorrection(val insertedText: String, val composition: Composition) : ReversibleEdit
+    /** A separator follows the chosen word, so its space is inserted only if another word starts. */
+    data object DeferredSpace : AutomaticEdit
+
+    class AutoCorrection(val insertedText: String, val composition: Composition) : AutomaticEdit
 }
 
 /** Turns typed text and chosen words into edits, and holds the Latin buffer. */
 internal class Composer(private val editor: TrackedEditor, private val transliterator: Transliterator) {
     private val signKeys: Set<String> =
         transliterator.rules.filter { it.kind == RuleKind.SIGN }.map { it.latin }.toSet() + APOSTROPHE.toString()
-    private var reversibleEdit: ReversibleEdit? = null
+    private var automaticEdit: AutomaticEdit? = null
 
     var composition: Composition? = null
         private set
@@ -42,6 +42,7 @@ internal class Composer(private val editor: TrackedEditor, private val translite
         text.length == 1 && (isLatinLetter(text[0]) || (composition != null && text in signKeys))
 
     fun appendToBuffer(text: String) {
+        insertDeferredSpace(text)
         val current = composition ?: Composition("", "", endsWithConsonant(editor.textBeforeCursor))
         val buffer = current.buffer + text
         showBuffer(current, buffer)
@@ -50,16 +51,19 @@ internal class Composer(private val editor: TrackedEditor, private val translite
 
     /** Underlines [consonant] as the text that a conjunct would replace. */
     fun composeConsonant(consonant: String) {
+        insertDeferredSpace(consonant)
         commitPreview()
         editor.setComposingText(consonant)
     }
 
-    fun insertText(text: String) {
-        val replacesAutoSpace = reversibleEdit == ReversibleEdit.AutoSpace && text in TRAILING_PUNCTUATION
+    fun insertAtCursor(text: String) {
+        insertDeferredSpace(text)
+        val replacesAutoSpace = automaticEdit == AutomaticEdit.InsertedSpace &&
+            (text == " " || isTrailingPunctuation(text, editor.textBeforeCursor))
         commitPreview()
         val replacement = if (replacesAutoSpace) text else findRewrite(editor.textBeforeCursor, text)
         if (replacement == null || editor.hasSelection) {
-            editor.insertText(text)
+            editor.insertAtCursor(text)
         } else {
             editor.replaceBeforeCursor(1, replacement)
         }
@@ -71,9 +75,13 @@ internal class Composer(private val editor: TrackedEditor, private val translite
     }
 
     fun insertAutoSpace() {
-        if (startsWithSpace(editor.textAfterCursor)) return
-        editor.insertText(" ")
-        reversibleEdit = ReversibleEdit.AutoSpace
+        val nextCharacter = editor.textAfterCursor.take(1)
+        if (nextCharacter.any(::isSpace) || isTrailingPunctuation(nextCharacter, editor.textBeforeCursor)) {
+            automaticEdit = AutomaticEdit.DeferredSpace
+        } else {
+            editor.insertAtCursor(" ")
+            automaticEdit = AutomaticEdit.InsertedSpace
+        }
     }
 
     /** Commits [word] and a space instead of the preview. */
@@ -81,19 +89,19 @@ internal class Composer(private val editor: TrackedEditor, private val translite
         val corrected = composition ?: return
         val insertedText = "$word "
         replaceText(corrected.preview.length, insertedText)
-        if (word != corrected.preview) reversibleEdit = ReversibleEdit.AutoCorrection(insertedText, corrected)
+        if (word != corrected.preview) automaticEdit = AutomaticEdit.AutoCorrection(insertedText, corrected)
     }
 
-    fun deleteBackward() {
+    fun deleteBeforeCursor() {
         val current = composition
-        val lastEdit = reversibleEdit
+        val lastEdit = automaticEdit
         resetState()
         when {
-            lastEdit is ReversibleEdit.AutoCorrection -> {
+            lastEdit is AutomaticEdit.AutoCorrection -> {
                 editor.replaceBeforeCursor(lastEdit.insertedText.length, "")
                 showBuffer(lastEdit.composition.copy(allowsAutoCorrection = false), lastEdit.composition.buffer)
             }
-            current == null -> editor.deleteBackward()
+            current == null -> editor.deleteBeforeCursor()
             current.buffer.length == 1 -> editor.deleteComposingText()
             else -> showBuffer(current, current.buffer.dropLast(1))
         }
@@ -105,15 +113,26 @@ internal class Composer(private val editor: TrackedEditor, private val translite
         resetState()
     }
 
+    /** Keeps an automatic space replaceable, since the other mode has other punctuation. */
+    fun commitForModeChange() {
+        val spaceEdit = automaticEdit.takeUnless { it is AutomaticEdit.AutoCorrection }
+        commitPreview()
+        automaticEdit = spaceEdit
+    }
+
     fun resetState() {
         composition = null
-        reversibleEdit = null
+        automaticEdit = null
+    }
+
+    private fun insertDeferredSpace(typedText: String) {
+        if (automaticEdit == AutomaticEdit.DeferredSpace && canStartWord(typedText)) editor.insertAtCursor(" ")
     }
 
     private fun showBuffer(current: Composition, buffer: String) {
         val preview = transliterator.transliterate(buffer, current.followsConsonant)
         editor.setComposingText(preview)
         composition = current.copy(buffer = buffer, preview = preview)
-        reversibleEdit = null
+        automaticEdit = null
     }
 }

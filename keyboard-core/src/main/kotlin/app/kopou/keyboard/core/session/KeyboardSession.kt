@@ -36,11 +36,13 @@ class KeyboardSession(
     private var cachedStrip: Strip? = null
     private var toggledMode: Script? = null
 
+    /** Null while auto-capitalization decides. */
+    private var manualShift: ShiftState? = null
+
     var settings: Settings = settings
         set(value) {
             if (value == field) return
             field = value
-            updateShift()
             refreshSuggestions()
         }
 
@@ -56,8 +58,8 @@ class KeyboardSession(
 
     val mode: Script get() = toggledMode ?: if (policy.startsInEnglish) Script.ENGLISH else settings.defaultMode
 
-    var shift: ShiftState = ShiftState.OFF
-        private set
+    /** Is computed on access, so that a hidden keyboard reads nothing from the editor. */
+    val shift: ShiftState get() = manualShift ?: if (needsAutoCapital()) ShiftState.ONCE else ShiftState.OFF
 
     /** The Latin buffer. */
     val composing: String get() = composer.composition?.buffer.orEmpty()
@@ -65,19 +67,22 @@ class KeyboardSession(
 
     private val showsSuggestions: Boolean get() = settings.suggestions && policy.allowsSuggestions
 
-    /** For onStartInput. A restart keeps the mode, unless the field has become one of another kind. */
+    /**
+     * For onStartInput. A restart keeps the mode, unless the field has become one of another kind. It also keeps
+     * shift, unless the cursor has moved.
+     */
     fun startInput(field: FieldInfo, isRestart: Boolean = false) {
-        if (isRestart) commitComposition()
+        if (isRestart) editor.runBatchEdit(composer::commitPreview)
         val newPolicy = FieldPolicy(field)
         if (!isRestart || newPolicy.kind != policy.kind || newPolicy.startsInEnglish != policy.startsInEnglish) {
             toggledMode = null
-            shift = ShiftState.OFF
+            manualShift = null
         }
+        if (field.initialSelectionEnd != editor.cursorOffset) releaseShift()
         policy = newPolicy
         composer.resetState()
         val initialSelection = EditorSelection(field.initialSelectionStart, field.initialSelectionEnd)
         editor.startInput(initialSelection, policy.requiresKeyEvents)
-        updateShift()
         refreshSuggestions()
     }
 
@@ -116,16 +121,16 @@ class KeyboardSession(
         when {
             isPhonetic && composer.acceptsInBuffer(text) -> composer.appendToBuffer(text)
             showsSuggestions && text.length == 1 && isConsonant(text[0]) -> composer.composeConsonant(text)
-            else -> composer.insertText(text)
+            else -> composer.insertAtCursor(text)
         }
     }
 
     fun pressSpace(): Unit = runEdit {
         val correction = if (settings.autoCorrectAs) suggestions.find { it.isAutoCorrection } else null
-        if (correction == null) composer.insertText(" ") else composer.applyAutoCorrection(correction.text)
+        if (correction == null) composer.insertAtCursor(" ") else composer.applyAutoCorrection(correction.text)
     }
 
-    fun pressBackspace(): Unit = runEdit { composer.deleteBackward() }
+    fun pressBackspace(): Unit = runEdit { composer.deleteBeforeCursor() }
 
     fun pressEnter() {
         // A separate batch edit, so that the app has seen the finished word when it handles the action.
@@ -134,34 +139,35 @@ class KeyboardSession(
         runEdit {
             when {
                 actionId != null -> editor.performEditorAction(actionId)
-                policy.acceptsNewline -> composer.insertText("\n")
+                policy.acceptsNewline -> composer.insertAtCursor("\n")
                 else -> editor.sendKey(KEYCODE_ENTER)
             }
         }
     }
 
     fun pressShift() {
-        shift = if (shift == ShiftState.OFF) ShiftState.ONCE else ShiftState.OFF
+        manualShift = if (shift == ShiftState.OFF) ShiftState.ONCE else ShiftState.OFF
     }
 
     /** For the second tap of a double tap. */
     fun lockShift() {
-        shift = ShiftState.LOCK
+        manualShift = ShiftState.LOCK
     }
 
     /** A keypad stays in En, since its field accepts only ASCII digits. */
     fun toggleMode() {
         if (policy.kind.isKeypad) return
-        commitComposition()
+        editor.runBatchEdit(composer::commitForModeChange)
         toggledMode = if (mode == Script.ASSAMESE) Script.ENGLISH else Script.ASSAMESE
-        shift = ShiftState.OFF
+        manualShift = ShiftState.OFF
         refreshSuggestions()
     }
 
     /** Moves the cursor by whole clusters; a negative [stepCount] moves it backward. */
-    fun moveCursor(stepCount: Int): Unit = runEdit {
-        composer.commitPreview()
-        repeat(abs(stepCount)) { editor.stepCursor(isForward = stepCount > 0) }
+    fun moveCursor(stepCount: Int) {
+        commitComposition()
+        // Each step reads the editor, which may not apply the previous step before its batch edit ends.
+        repeat(abs(stepCount)) { runEdit { editor.stepCursor(isForward = stepCount > 0) } }
     }
 
     /** Ignores a [suggestion] that has left the strip since it was drawn. */
@@ -193,18 +199,18 @@ class KeyboardSession(
 
     private fun runEdit(edit: () -> Unit): Unit = editor.runBatchEdit {
         edit()
-        updateShift()
+        releaseShift()
         refreshSuggestions()
     }
 
-    private fun updateShift() {
-        if (shift == ShiftState.LOCK) return
-        val isArmed = mode == Script.ENGLISH &&
-            settings.autoCapEn &&
-            policy.capitalization != Capitalization.NONE &&
-            shouldCapitalize(editor.textBeforeCursor, policy.capitalization)
-        shift = if (isArmed) ShiftState.ONCE else ShiftState.OFF
+    private fun releaseShift() {
+        if (manualShift != ShiftState.LOCK) manualShift = null
     }
+
+    private fun needsAutoCapital(): Boolean = mode == Script.ENGLISH &&
+        settings.autoCapEn &&
+        policy.capitalization != Capitalization.NONE &&
+        shouldCapitalize(editor.textBeforeCursor, policy.capitalization)
 
     private fun getStrip(): Strip = cachedStrip ?: computeStrip().also { cachedStrip = it }
 

@@ -25,9 +25,8 @@ class AccessibilityNodesTest {
     @ParameterizedTest
     @EnumSource
     fun `every key has a node with its own ID and name`(layout: LayoutId): Unit = with(KeyboardDriver(layout)) {
-        val keyNodes = scene.keyGrid.keys.map {
-            it.bounds.center
-        }.map { controller.findAccessibilityNodeAt(it.x, it.y)!! }
+        val keyCenters = scene.keyGrid.keys.map { it.bounds.center }
+        val keyNodes = keyCenters.map { controller.findAccessibilityNodeAt(it.x, it.y)!! }
         assertEquals(keyNodes.size, keyNodes.distinctBy { it.id }.size)
         assertEquals(keyNodes.size, keyNodes.filter { it.name.isNotBlank() }.distinctBy { it.name }.size)
     }

@@ -126,6 +126,7 @@ private class RandomInput(private val keyboard: KeyboardDriver, private val rand
             returnsNullReads = random.nextInt(5) == 0,
             widensDeletions = random.nextInt(5) == 0,
             dropsComposingSpan = random.nextInt(5) == 0,
+            defersBatchEdits = random.nextInt(5) == 0,
         )
         inputType = INPUT_TYPES.random(random)
         keyboard.openField(FakeEditor(listOf("", "মই ভাল 😀| আছোঁ 👍🏽").random(random), behavior), inputType)

@@ -6,6 +6,7 @@ import app.kopou.keyboard.core.model.Settings
 import app.kopou.keyboard.core.session.TypingHarness
 import app.kopou.keyboard.core.testing.FakeEditor
 import app.kopou.keyboard.core.testing.FakeEditorBehavior
+import app.kopou.keyboard.core.testing.SENTENCE_TEXT
 import app.kopou.keyboard.core.testing.SelectionCallbacks
 import org.junit.jupiter.params.ParameterizedTest
 import org.junit.jupiter.params.provider.EnumSource
@@ -13,9 +14,14 @@ import kotlin.test.Test
 import kotlin.test.assertEquals
 import kotlin.test.assertFailsWith
 
+private val ENGLISH_SETTINGS = Settings(defaultMode = Script.ENGLISH)
+
 class UnreliableEditorTest {
     private fun createUnreadableEditor(initialText: String, callbacks: SelectionCallbacks) =
         FakeEditor(initialText, FakeEditorBehavior(callbacks, returnsNullReads = true))
+
+    private fun createDeferringEditor(initialText: String) =
+        FakeEditor(initialText, FakeEditorBehavior(defersBatchEdits = true))
 
     @ParameterizedTest
     @EnumSource
@@ -83,8 +89,8 @@ class UnreliableEditorTest {
     fun `unknown text is not the start of a sentence`() {
         val harness = TypingHarness(
             createUnreadableEditor("hel|", SelectionCallbacks.IMMEDIATE),
-            inputType = InputTypes.TEXT or InputTypes.FLAG_CAP_SENTENCES,
-            settings = Settings(defaultMode = Script.ENGLISH),
+            inputType = SENTENCE_TEXT,
+            settings = ENGLISH_SETTINGS,
         )
         harness.typeInput("lo.{space}yes")
         assertEquals("hello. Yes", harness.editor.text)
@@ -168,5 +174,40 @@ class UnreliableEditorTest {
         }
         assertFailsWith<IllegalStateException> { harness.session.pressSpace() }
         assertEquals(0, harness.editor.batchDepth)
+    }
+
+    @Test
+    fun `backspace deletes a character after the selection is collapsed to its start`() {
+        val harness = TypingHarness(FakeEditor("one two"), inputType = SENTENCE_TEXT, settings = ENGLISH_SETTINGS)
+        harness.editor.moveCursor(4, 7)
+        harness.editor.moveCursor(4)
+        harness.typeInput("{backspace}")
+        assertEquals("one|two", harness.editor.textWithCursor)
+    }
+
+    @Test
+    fun `backspace in repeated syllables inserts nothing in an editor that defers edits`() {
+        val harness = TypingHarness(createDeferringEditor("হা".repeat(30)))
+        harness.typeInput("{backspace}")
+        assertEquals("হা".repeat(29) + "হ", harness.editor.text)
+    }
+
+    @Test
+    fun `backspace past the cached text splits no emoji in an editor that defers edits`() {
+        val harness = TypingHarness(createDeferringEditor("a😀".repeat(400)))
+        for (pairCount in 399 downTo 0) {
+            harness.typeInput("{backspace}")
+            assertEquals("a😀".repeat(pairCount) + "a", harness.editor.text)
+            harness.typeInput("{backspace}")
+        }
+    }
+
+    @Test
+    fun `backspace after a cursor step splits no emoji in an editor that defers edits`() {
+        val editor = createDeferringEditor("a😀b")
+        val harness = TypingHarness(editor, inputType = SENTENCE_TEXT, settings = ENGLISH_SETTINGS)
+        harness.session.moveCursor(-1)
+        harness.typeInput("{backspace}")
+        assertEquals("a|b", editor.textWithCursor)
     }
 }

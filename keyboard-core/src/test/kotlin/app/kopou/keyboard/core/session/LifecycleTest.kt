@@ -7,6 +7,7 @@ import app.kopou.keyboard.core.suggestions.PhoneticQuery
 import app.kopou.keyboard.core.suggestions.Suggester
 import app.kopou.keyboard.core.testing.FakeEditor
 import app.kopou.keyboard.core.testing.FakeEditorBehavior
+import app.kopou.keyboard.core.testing.SENTENCE_TEXT
 import app.kopou.keyboard.core.testing.SelectionCallbacks
 import org.junit.jupiter.params.ParameterizedTest
 import org.junit.jupiter.params.provider.EnumSource
@@ -123,5 +124,31 @@ class LifecycleTest {
         val literal = harness.findSuggestion("bhaal")
         repeat(2) { harness.session.chooseSuggestion(literal) }
         assertEquals("bhaal ", harness.editor.text)
+    }
+
+    @Test
+    fun `a pressed shift survives a restart`() {
+        val harness = TypingHarness()
+        harness.typeInput("{shift}")
+        harness.startInput(isRestart = true)
+        harness.typeInput("t")
+        assertEquals("ট", harness.editor.text)
+    }
+
+    @Test
+    fun `a restart after the toggle does not arm shift`() {
+        val harness = TypingHarness(inputType = SENTENCE_TEXT)
+        harness.typeInput("{mode}")
+        harness.startInput(isRestart = true)
+        harness.typeInput("hello")
+        assertEquals("hello", harness.editor.text)
+    }
+
+    @Test
+    fun `a hidden keyboard reads nothing while a hardware keyboard types`() {
+        val harness = TypingHarness(inputType = SENTENCE_TEXT, settings = Settings(defaultMode = Script.ENGLISH))
+        harness.session.handleHardwareKey()
+        harness.editor.commitText("a")
+        assertEquals(0, harness.editor.readCount)
     }
 }

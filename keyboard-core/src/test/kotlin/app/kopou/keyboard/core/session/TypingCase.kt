@@ -26,6 +26,7 @@ val EQUIVALENT_EDITORS: Map<String, FakeEditorBehavior> = buildMap {
         put("$callbacks callbacks", FakeEditorBehavior(callbacks))
         put("$callbacks callbacks, widened deletions", FakeEditorBehavior(callbacks, widensDeletions = true))
     }
+    put("deferred batch edits", FakeEditorBehavior(defersBatchEdits = true))
     put("dropped span", FakeEditorBehavior(dropsComposingSpan = true))
     put("dropped span, widened deletions", FakeEditorBehavior(dropsComposingSpan = true, widensDeletions = true))
 }

@@ -12,6 +12,7 @@ import app.kopou.keyboard.core.editor.getFirstClusterLength
 import app.kopou.keyboard.core.editor.getLastClusterLength
 
 const val MULTILINE_TEXT = InputTypes.TEXT or InputTypes.FLAG_MULTI_LINE
+const val SENTENCE_TEXT = InputTypes.TEXT or InputTypes.FLAG_CAP_SENTENCES
 
 private const val CURSOR = "|"
 private const val DELAYED_REPORT_COUNT = 3
@@ -21,6 +22,8 @@ class FakeEditor(initialText: String = "", private val behavior: FakeEditorBehav
     EditorConnection {
     private class Span(val start: Int, val end: Int)
 
+    private class TextParts(val before: String, val selected: String, val after: String)
+
     var text = initialText.replace(CURSOR, "")
         private set
 
@@ -29,6 +32,11 @@ class FakeEditor(initialText: String = "", private val behavior: FakeEditorBehav
     private var composingSpan: Span? = null
     private var lastSelection = selection
     private val delayedReports = ArrayDeque<EditorSelection>()
+    private var partsBeforeBatch: TextParts? = null
+
+    private val readableParts
+        get() = partsBeforeBatch
+            ?: TextParts(text.take(selectionStart), text.substring(selectionStart, selectionEnd), text.drop(selectionEnd))
 
     /** Stands for onUpdateSelection. */
     var onSelectionUpdate: (EditorSelection) -> Unit = {}
@@ -82,22 +90,25 @@ class FakeEditor(initialText: String = "", private val behavior: FakeEditorBehav
     }
 
     override fun beginBatchEdit() {
+        if (behavior.defersBatchEdits) partsBeforeBatch = readableParts
         batchDepth++
     }
 
     override fun endBatchEdit() {
         check(batchDepth > 0) { "endBatchEdit was called without beginBatchEdit" }
         batchDepth--
-        if (batchDepth == 0) reportOwnEdit()
+        if (batchDepth > 0) return
+        partsBeforeBatch = null
+        reportOwnEdit()
     }
 
     override fun getTextBeforeCursor(length: Int) =
-        readText(text.take(selectionStart).takeLast(minOf(length, behavior.maxReadLength)))
+        readText(readableParts.before.takeLast(minOf(length, behavior.maxReadLength)))
 
     override fun getTextAfterCursor(length: Int) =
-        readText(text.drop(selectionEnd).take(minOf(length, behavior.maxReadLength)))
+        readText(readableParts.after.take(minOf(length, behavior.maxReadLength)))
 
-    override fun getSelectedText() = readText(text.substring(selectionStart, selectionEnd))?.ifEmpty { null }
+    override fun getSelectedText() = readText(readableParts.selected)?.ifEmpty { null }
 
     override fun setComposingText(text: String) = applyEdit {
         composingSpan = replaceActiveText(text).takeIf { it.end > it.start }

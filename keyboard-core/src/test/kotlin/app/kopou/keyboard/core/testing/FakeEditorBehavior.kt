@@ -22,4 +22,6 @@ data class FakeEditorBehavior(
     val dropsComposingSpan: Boolean = false,
     /** Rejects an insertion beyond this length, as an input filter does. */
     val maxTextLength: Int = Int.MAX_VALUE,
+    /** A read inside a batch edit returns the text from before the batch, as in Jetpack Compose. */
+    val defersBatchEdits: Boolean = false,
 )
