@@ -28,12 +28,9 @@ class AccessibilityNode internal constructor(
 
     /** Returns false when the node has no such action. */
     fun performAction(actionId: Int): Boolean {
-        val perform = if (actionId ==
-            ACTION_CLICK
-        ) {
-            onClick
-        } else {
-            commands.getOrNull(actionId - FIRST_CUSTOM_ACTION_ID)?.perform
+        val perform = when (actionId) {
+            ACTION_CLICK -> onClick
+            else -> commands.getOrNull(actionId - FIRST_CUSTOM_ACTION_ID)?.perform
         }
         perform?.invoke()
         return perform != null

@@ -8,46 +8,56 @@ import app.kopou.keyboard.core.layout.Popup
 import app.kopou.keyboard.core.scene.KeyboardCommands
 import app.kopou.keyboard.core.scene.KeyboardScene
 import app.kopou.keyboard.core.scene.MenuItem
+import app.kopou.keyboard.core.scene.SuggestionSlot
 import app.kopou.keyboard.core.scene.createMenuItems
 import app.kopou.keyboard.core.touch.TouchEffects
 
-// The first node ID of each group.
-private const val KEY_IDS = 0
-private const val SUGGESTION_IDS = 100
-private const val POPUP_CELL_IDS = 200
-private const val EMOJI_TAB_IDS = 300
-private const val EMOJI_IDS = 1000
+private const val FIRST_KEY_ID = 0
+private const val FIRST_SUGGESTION_ID = 100
+private const val FIRST_POPUP_CELL_ID = 200
 private const val CLOSE_MENU_ID = 299
+private const val FIRST_EMOJI_TAB_ID = 300
+private const val FIRST_EMOJI_ID = 1000
+
+private val PAGE_ACTIONS =
+    setOf(KeyAction.SHIFT, KeyAction.LETTERS, KeyAction.SYMBOLS, KeyAction.MORE_SYMBOLS, KeyAction.EMOJI)
 
 /** Describes a scene to TalkBack. Whatever needs a long press or a slide is also a custom action. */
-class NodeBuilder(private val scene: KeyboardScene, private val commands: KeyboardCommands) {
+class NodeBuilder(
+    private val scene: KeyboardScene,
+    private val commands: KeyboardCommands,
+    private val onPageKeyPressed: (Key) -> Unit,
+) {
     private val strings = scene.style.strings
 
     /** Returns nodes in reading order. Where two overlap, the first is on top. An open popup hides the rest. */
     fun buildNodes(effects: TouchEffects, closeMenu: () -> Unit): List<AccessibilityNode> = when {
         effects.menu != null -> buildMenuNodes(effects.menu.popup, closeMenu)
         effects.alternatives != null -> buildAlternativeNodes(effects.alternatives)
-        scene.emojiPanel != null -> buildTabNodes(scene.emojiPanel) + buildEmojiNodes(scene.emojiPanel) +
-            buildKeyNodes()
-        else -> buildSuggestionNodes() + buildKeyNodes()
+        scene.emojiPanel != null ->
+            buildTabNodes(scene.emojiPanel) + buildEmojiNodes(scene.emojiPanel) + buildKeyNodes()
+        else -> scene.suggestionSlots.mapIndexed(::createSuggestionNode) + buildKeyNodes()
     }
 
-    private fun getName(key: Key): String = scene.emojiPanel?.catalog?.names?.get(scene.style.language)?.get(key.text)
-        ?: getKeyName(key, scene.keyStatus, strings)
+    private fun getSpokenName(key: Key): String {
+        val emojiNames = scene.emojiPanel?.catalog?.names?.get(scene.style.language)
+        return emojiNames?.get(key.text) ?: getKeyName(key, scene.keyStatus, strings)
+    }
 
-    private fun createKeyNode(id: Int, key: Key, bounds: Bounds, extraCommands: List<NodeCommand>): AccessibilityNode {
-        val alternatives = key.alternatives.map { NodeCommand(getName(it)) { commands.pressKey(it) } }
-        return AccessibilityNode(
-            id,
-            bounds,
-            getName(key),
+    private fun pressKey(key: Key) {
+        commands.pressKey(key)
+        if (key.action in PAGE_ACTIONS) onPageKeyPressed(key)
+    }
+
+    private fun createKeyNode(id: Int, key: Key, bounds: Bounds, extraCommands: List<NodeCommand>): AccessibilityNode =
+        AccessibilityNode(
+            id = id,
+            bounds = bounds,
+            name = getSpokenName(key),
             isTextEntryKey = true,
-            commands =
-            alternatives + extraCommands,
-        ) {
-            commands.pressKey(key)
-        }
-    }
+            commands = key.alternatives.map { NodeCommand(getSpokenName(it)) { pressKey(it) } } + extraCommands,
+            onClick = { pressKey(key) },
+        )
 
     /** IDs count from the last key, so that focus stays on a bottom-row key that changes the page. */
     private fun buildKeyNodes(): List<AccessibilityNode> = scene.keyGrid.keys.mapIndexed { index, positionedKey ->
@@ -56,18 +66,16 @@ class NodeBuilder(private val scene: KeyboardScene, private val commands: Keyboa
             KeyAction.GLOBE -> NodeCommand(strings.keyNames.chooseKeyboard, commands::showKeyboardPicker)
             else -> null
         }
-        val id = KEY_IDS + scene.keyGrid.keys.lastIndex - index
+        val id = FIRST_KEY_ID + scene.keyGrid.keys.lastIndex - index
         createKeyNode(id, positionedKey.key, positionedKey.touchBounds, listOfNotNull(command))
     }
 
-    private fun buildSuggestionNodes(): List<AccessibilityNode> = scene.suggestionSlots.mapIndexed {
-            index,
-            (suggestion, bounds),
-        ->
+    private fun createSuggestionNode(index: Int, slot: SuggestionSlot): AccessibilityNode {
+        val suggestion = slot.suggestion
         val menuItems = createMenuItems(suggestion, commands.getHoldActions(suggestion), scene.style)
-        AccessibilityNode(
-            id = SUGGESTION_IDS + index,
-            bounds = bounds,
+        return AccessibilityNode(
+            id = FIRST_SUGGESTION_ID + index,
+            bounds = slot.bounds,
             name = getSuggestionName(suggestion, strings.suggestionNames),
             commands = menuItems.map { item -> NodeCommand(item.label) { commands.performHoldAction(item.action) } },
             onClick = { commands.chooseSuggestion(suggestion) },
@@ -76,12 +84,12 @@ class NodeBuilder(private val scene: KeyboardScene, private val commands: Keyboa
 
     private fun buildAlternativeNodes(popup: Popup<Key>): List<AccessibilityNode> =
         popup.cells.mapIndexed { index, (key, bounds) ->
-            createKeyNode(POPUP_CELL_IDS + index, key, bounds, emptyList())
+            createKeyNode(FIRST_POPUP_CELL_ID + index, key, bounds, emptyList())
         }
 
     private fun buildMenuNodes(popup: Popup<MenuItem>, closeMenu: () -> Unit): List<AccessibilityNode> {
         val itemNodes = popup.cells.mapIndexed { index, (item, bounds) ->
-            AccessibilityNode(POPUP_CELL_IDS + index, bounds, item.label) {
+            AccessibilityNode(FIRST_POPUP_CELL_ID + index, bounds, item.label) {
                 closeMenu()
                 commands.performHoldAction(item.action)
             }
@@ -90,18 +98,16 @@ class NodeBuilder(private val scene: KeyboardScene, private val commands: Keyboa
             AccessibilityNode(CLOSE_MENU_ID, scene.frame.contentBounds, strings.menu.close, onClick = closeMenu)
     }
 
-    private fun buildTabNodes(panel: EmojiPanel): List<AccessibilityNode> = panel.sections.mapIndexed {
-            index,
-            section,
-        ->
-        AccessibilityNode(
-            id = EMOJI_TAB_IDS + index,
-            bounds = section.tabBounds,
-            name = strings.emojiCategories.getValue(section.category.id),
-            isSelected = section === panel.selectedSection,
-            onClick = { panel.scrollToSection(section) },
-        )
-    }
+    private fun buildTabNodes(panel: EmojiPanel): List<AccessibilityNode> =
+        panel.sections.mapIndexed { index, section ->
+            AccessibilityNode(
+                id = FIRST_EMOJI_TAB_ID + index,
+                bounds = section.tabBounds,
+                name = strings.emojiCategories.getValue(section.category.id),
+                isSelected = section === panel.selectedSection,
+                onClick = { panel.scrollToSection(section) },
+            )
+        }
 
     private fun buildEmojiNodes(panel: EmojiPanel): List<AccessibilityNode> {
         val scroller = panel.scroller
@@ -117,7 +123,7 @@ class NodeBuilder(private val scene: KeyboardScene, private val commands: Keyboa
                 top = maxOf(bounds.top, panel.bounds.top),
                 bottom = minOf(bounds.bottom, panel.bounds.bottom),
             )
-            createKeyNode(EMOJI_IDS + cell.index, cell.key, visibleBounds, scrollCommands)
+            createKeyNode(FIRST_EMOJI_ID + cell.index, cell.key, visibleBounds, scrollCommands)
         }
     }
 }

@@ -1,6 +1,5 @@
 package app.kopou.keyboard.core.controller
 
-import app.kopou.keyboard.core.editor.EMOJI
 import app.kopou.keyboard.core.layout.Key
 import app.kopou.keyboard.core.layout.KeyAction
 import app.kopou.keyboard.core.scene.KeyboardCommands

@@ -2,10 +2,12 @@ package app.kopou.keyboard.core.controller
 
 import app.kopou.keyboard.core.accessibility.AccessibilityNode
 import app.kopou.keyboard.core.accessibility.NodeBuilder
+import app.kopou.keyboard.core.accessibility.getKeyName
 import app.kopou.keyboard.core.editor.EditorSelection
 import app.kopou.keyboard.core.editor.FieldInfo
 import app.kopou.keyboard.core.layout.ArgbColor
 import app.kopou.keyboard.core.layout.DisplayConfiguration
+import app.kopou.keyboard.core.layout.Key
 import app.kopou.keyboard.core.layout.Point
 import app.kopou.keyboard.core.layout.SystemInsets
 import app.kopou.keyboard.core.layout.Viewport
@@ -151,7 +153,8 @@ class KeyboardController(
 
     /** For `getVisibleVirtualViews`. */
     fun getAccessibilityNodes(): List<AccessibilityNode> = cachedNodes
-        ?: NodeBuilder(scene, commands).buildNodes(effects, touchTracker::closeMenu).also { cachedNodes = it }
+        ?: NodeBuilder(scene, commands, ::announcePage).buildNodes(effects, touchTracker::closeMenu)
+            .also { cachedNodes = it }
 
     /** Returns null for a node that has left the screen, which TalkBack can still ask for. */
     fun findAccessibilityNode(id: Int): AccessibilityNode? = getAccessibilityNodes().find { it.id == id }
@@ -198,6 +201,11 @@ class KeyboardController(
 
     private fun requestLayoutIfResized() {
         if (viewHeight != measuredHeight) host.requestLayout()
+    }
+
+    /** TalkBack does not report that the keys have changed. */
+    private fun announcePage(pageKey: Key) {
+        host.announceText(getKeyName(pageKey, scene.keyStatus, style.strings))
     }
 
     private fun handleNoticeChange(notice: Notice?) {

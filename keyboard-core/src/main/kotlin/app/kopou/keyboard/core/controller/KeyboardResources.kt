@@ -19,5 +19,5 @@ class KeyboardResources(
 ) {
     internal val assets: KeyboardAssets = loadKeyboardAssets(assetReader)
     internal val transliterator: Transliterator = loadTransliterator(assetReader)
-    internal val emojiLoader = EmojiLoader(assetReader, glyphChecker, scheduler)
+    internal val emojiLoader: EmojiLoader = EmojiLoader(assetReader, glyphChecker, scheduler)
 }

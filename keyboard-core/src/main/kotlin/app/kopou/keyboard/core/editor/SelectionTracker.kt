@@ -17,7 +17,7 @@ data class EditorSelection(
     val hasComposingSpan: Boolean get() = composingStart != composingEnd
 }
 
-internal val UNKNOWN_SELECTION = EditorSelection(NO_OFFSET, NO_OFFSET)
+internal val UNKNOWN_SELECTION: EditorSelection = EditorSelection(NO_OFFSET, NO_OFFSET)
 
 internal enum class SelectionMatch {
     /** The result of the keyboard's latest edit. */

@@ -34,7 +34,7 @@ class EmojiPanel(val catalog: EmojiCatalog, val frame: KeyboardFrame, scheduler:
         frame.stripBounds.insetBy(frame.metrics.padding, 0f).splitIntoColumns(catalog.categories.size),
         ::appendSection,
     )
-    val scroller = Scroller(maxOf(0f, contentBottom - bounds.bottom), scheduler, onScroll)
+    val scroller: Scroller = Scroller(maxOf(0f, contentBottom - bounds.bottom), scheduler, onScroll)
 
     /** The section that the first visible row belongs to. */
     val selectedSection: EmojiSection?
@@ -58,9 +58,8 @@ class EmojiPanel(val catalog: EmojiCatalog, val frame: KeyboardFrame, scheduler:
         val header = gridBounds.copy(top = contentBottom, bottom = contentBottom + cellSize * HEADER_HEIGHT_IN_CELLS)
         category.keys.forEachIndexed { index, key ->
             val top = header.bottom + index / columns.size * cellSize
-            cells.add(
-                EmojiCell(cells.size, key, columns[index % columns.size].copy(top = top, bottom = top + cellSize)),
-            )
+            val cellBounds = columns[index % columns.size].copy(top = top, bottom = top + cellSize)
+            cells.add(EmojiCell(cells.size, key, cellBounds))
         }
         return EmojiSection(category, tabBounds, header)
     }

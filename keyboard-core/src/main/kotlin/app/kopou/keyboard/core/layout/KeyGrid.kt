@@ -14,7 +14,8 @@ class KeyGrid(rows: List<KeyRow>, val bounds: Bounds, private val metrics: Keybo
 
     /** A point outside the grid finds the key at the closest edge. */
     fun findNearestKey(point: Point): PositionedKey = keys.first { key ->
-        val (_, _, right, bottom) = key.touchBounds
+        val right = key.touchBounds.right
+        val bottom = key.touchBounds.bottom
         (point.y < bottom || bottom == bounds.bottom) && (point.x < right || right == bounds.right)
     }
 

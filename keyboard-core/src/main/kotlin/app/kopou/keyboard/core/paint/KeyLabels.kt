@@ -92,17 +92,8 @@ internal class KeyLabels(
         val size = layOutText(MODE_LABELS.values.joinToString("/"), activeStyle, bounds).size
         val inactiveStyle = TextStyle(size, colors.secondaryLabel)
         val (assamese, english) = MODE_LABELS.map { (mode, label) ->
-            createTextRun(
-                label,
-                if (mode ==
-                    status.mode
-                ) {
-                    activeStyle.copy(size = size)
-                } else {
-                    inactiveStyle
-                },
-                bounds.center,
-            )
+            val textStyle = if (mode == status.mode) activeStyle.copy(size = size) else inactiveStyle
+            createTextRun(label, textStyle, bounds.center)
         }
         val separator = createTextRun("/", inactiveStyle, bounds.center)
         return measurer.joinRuns(listOf(assamese, separator, english), bounds.center.x)

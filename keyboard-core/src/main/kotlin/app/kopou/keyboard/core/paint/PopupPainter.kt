@@ -56,17 +56,8 @@ internal class PopupPainter {
         popup.selectedCell?.let { paintSelection(canvas, it.bounds, frame, colors.accentKey) }
         val runsByCell = cellRuns.getOrPut(popup.cells to style) { popup.cells.map(layOutCell) }
         for ((cell, runs) in popup.cells.zip(runsByCell)) {
-            runs.forEach {
-                canvas.drawText(
-                    if (cell ==
-                        popup.selectedCell
-                    ) {
-                        it.copy(color = colors.accentKeyLabel)
-                    } else {
-                        it
-                    },
-                )
-            }
+            val isSelected = cell == popup.selectedCell
+            for (run in runs) canvas.drawText(if (isSelected) run.copy(color = colors.accentKeyLabel) else run)
         }
     }
 

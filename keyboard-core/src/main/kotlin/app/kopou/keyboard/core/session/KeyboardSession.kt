@@ -108,7 +108,7 @@ class KeyboardSession(
 
     /** Returns the text that [pressKey] types for [key] in the current mode and shift state. */
     fun getKeyOutput(key: String): String = when {
-        shift != ShiftState.OFF && key.length == 1 && isLatinLetter(key[0]) -> key.uppercase()
+        key.length == 1 && isLatinLetter(key[0]) && shift != ShiftState.OFF -> key.uppercase()
         else -> convertKey(key, mode, settings.digitScript)
     }
 

@@ -14,7 +14,7 @@ import app.kopou.keyboard.core.text.normalizeText
 /** A chosen suggestion replaces the [replacedLength] UTF-16 units before the cursor. */
 internal class Strip(val suggestions: List<Suggestion>, val replacedLength: Int)
 
-internal val EMPTY_STRIP = Strip(emptyList(), 0)
+internal val EMPTY_STRIP: Strip = Strip(emptyList(), 0)
 
 internal class StripContext(
     val layout: LayoutId,

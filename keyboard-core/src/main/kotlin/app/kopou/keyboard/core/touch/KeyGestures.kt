@@ -116,12 +116,10 @@ internal class BackspaceGesture(private val touch: Touch, override val pressedKe
 internal class SpaceGesture(private val touch: Touch, override val pressedKey: PositionedKey) : Gesture {
     override fun onMove() {
         val frame = touch.context.scene.frame
-        val distance = touch.position.x - touch.startPosition.x
+        val isCursorSlide = abs(touch.position.x - touch.startPosition.x) >= frame.toPixels(CURSOR_SLIDE_THRESHOLD_DP)
         val rowBounds = pressedKey.touchBounds.copy(left = frame.viewBounds.left, right = frame.viewBounds.right)
         when {
-            abs(
-                distance,
-            ) >= frame.toPixels(CURSOR_SLIDE_THRESHOLD_DP) -> touch.startGesture(CursorGesture(touch, pressedKey))
+            isCursorSlide -> touch.startGesture(CursorGesture(touch, pressedKey))
             touch.hasLeft(rowBounds) -> touch.slideToNearestKey()
         }
     }

@@ -25,7 +25,7 @@ class TouchTracker(
     /** Set only while the latest touch is one that could be the first of a double tap on shift. */
     private var shiftTapMillis: Long? = null
 
-    var effects = TouchEffects()
+    var effects: TouchEffects = TouchEffects()
         private set
 
     fun handleEvent(event: PointerEvent) {

@@ -69,6 +69,13 @@ class AccessibilityNodesTest {
         assertEquals(listOf("English"), host.announcements)
     }
 
+    @ParameterizedTest
+    @CsvSource("Shift, Shift on", "Numbers and symbols, Numbers and symbols")
+    fun `a page change is announced`(keyName: String, expected: String): Unit = with(keyboard) {
+        clickNode(keyName)
+        assertEquals(listOf(expected), host.announcements)
+    }
+
     @Test
     fun `a page key keeps its node ID, and the host learns of the new nodes`(): Unit = with(keyboard) {
         val id = findNode("Numbers and symbols").id

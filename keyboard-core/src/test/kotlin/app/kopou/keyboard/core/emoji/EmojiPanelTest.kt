@@ -76,7 +76,7 @@ class EmojiPanelTest {
     }
 
     @Test
-    fun `a fling continues after release and comes to rest`(): Unit = with(keyboard) {
+    fun `a fling continues after release and then stops`(): Unit = with(keyboard) {
         val panel = startFling(distance = -100f)
         scheduler.advanceTime(5000)
         assertTrue(panel.scroller.offset > 500f)

@@ -36,7 +36,11 @@ class FakeEditor(initialText: String = "", private val behavior: FakeEditorBehav
 
     private val readableParts
         get() = partsBeforeBatch
-            ?: TextParts(text.take(selectionStart), text.substring(selectionStart, selectionEnd), text.drop(selectionEnd))
+            ?: TextParts(
+                text.take(selectionStart),
+                text.substring(selectionStart, selectionEnd),
+                text.drop(selectionEnd),
+            )
 
     /** Stands for onUpdateSelection. */
     var onSelectionUpdate: (EditorSelection) -> Unit = {}
