@@ -1,26 +1,31 @@
+import path from 'node:path';
 import rankingWeights from '../../dict/rankingWeights.json';
 import { getMatchKey } from '../../src/engine/text/normalization';
 import type { Counts } from '../dictionary/counts';
 import { readTable } from '../dictionary/tables';
+import { runCachedBuild } from '../language/buildCache';
 import { buildSpellingModelData } from '../language/spellingModelData';
 import { buildSuffixData } from '../language/suffixData';
-import { buildWordListData, buildWordPairData } from '../language/wordData';
-import { writeAsset } from './generatedAssets';
+import { buildWordListData, buildWordPairs } from '../language/wordData';
+import { PROJECT_DIRECTORY, writeAsset } from './generatedAssets';
 
-function readCounts(fileName: string): Counts {
+/** The tables, and all the code that converts them. */
+const INPUT_DIRECTORIES = ['dict', 'scripts', 'src/engine'];
+
+export function readCounts(fileName: string): Counts {
   return new Map(
     readTable(fileName).map(([key, count]) => [key, Number(count)]),
   );
 }
 
-export function buildLanguageAssets(): void {
+function writeLanguageAssets(): void {
   const frequencies = readCounts('assameseWords.tsv');
   const assameseWords = buildWordListData(frequencies);
   writeAsset('assameseWords.json', assameseWords);
   writeAsset('suffixes.json', buildSuffixData([...frequencies.keys()]));
   writeAsset(
     'wordPairs.json',
-    buildWordPairData(readTable('wordPairs.tsv'), frequencies, assameseWords),
+    buildWordPairs(readTable('wordPairs.tsv'), frequencies, assameseWords),
   );
   writeAsset(
     'englishWords.json',
@@ -45,4 +50,16 @@ export function buildLanguageAssets(): void {
     })),
   );
   writeAsset('rankingWeights.json', rankingWeights);
+}
+
+/** Most npm commands start with this, and a full build takes seconds. */
+export function buildLanguageAssets(): void {
+  runCachedBuild({
+    inputDirectories: INPUT_DIRECTORIES.map(directory =>
+      path.join(PROJECT_DIRECTORY, directory),
+    ),
+    outputDirectory: path.join(PROJECT_DIRECTORY, 'assets/generated'),
+    stampPath: path.join(PROJECT_DIRECTORY, 'build/languageAssets.stamp'),
+    build: writeLanguageAssets,
+  });
 }

@@ -1,8 +1,4 @@
-import {
-  ROOT_NODE,
-  Trie,
-  type TrieLayout,
-} from '../../src/engine/suggestions/Trie';
+import { ROOT_NODE, type Trie } from '../../src/engine/suggestions/Trie';
 
 /** By count; the last value serves every higher count. */
 const DISCOUNTS = [0, 0.8, 1.2, 1.5];
@@ -36,14 +32,15 @@ function getContinuationCounts(
 
 /** Applies interpolated Kneser-Ney smoothing. Arrays are indexed by trie node. */
 export function smoothCounts(
-  layout: TrieLayout,
+  trie: Trie,
   counts: number[],
   backoffNodes: number[],
 ): NgramProbabilities {
-  const trie = new Trie(layout.labels, layout.childCounts);
   const continuationCounts = getContinuationCounts(counts, backoffNodes);
+  const symbolCount =
+    trie.getChildLimit(ROOT_NODE) - trie.getFirstChild(ROOT_NODE);
   // The root holds the uniform probability that single symbols back off to.
-  const probabilities = [1 / layout.childCounts[ROOT_NODE]];
+  const probabilities = [1 / symbolCount];
   const backoffWeights: number[] = [];
   counts.forEach((count, node) => {
     const firstChild = trie.getFirstChild(node);

@@ -1,8 +1,10 @@
+import { packIntegers } from '../../src/engine/suggestions/packedIntegers';
 import type {
   SpellingModelData,
   SpellingSymbol,
 } from '../../src/engine/suggestions/SpellingModel';
-import { buildTrieLayout } from '../../src/engine/suggestions/Trie';
+import { Trie } from '../../src/engine/suggestions/Trie';
+import { buildTrieLayout } from '../../src/engine/suggestions/TrieLayout';
 import type { Counts } from '../dictionary/counts';
 import { BOUNDARY_TOKEN } from '../spelling/ngramCounts';
 import { convertToCost } from './cost';
@@ -28,23 +30,22 @@ export function buildSpellingModelData(ngramCounts: Counts): SpellingModelData {
     countsByPath.set(labels.join(''), count);
   }
 
-  const layout = buildTrieLayout(countsByPath.keys());
-  const nodesByPath = new Map(layout.paths.map((path, node) => [path, node]));
-  const backoffNodes = layout.paths.map(
-    path => nodesByPath.get(path.slice(1))!,
-  );
-  const counts = layout.paths.map(path => countsByPath.get(path) ?? 0);
+  const { labels, childCounts, keys } = buildTrieLayout(countsByPath.keys());
+  const trie = new Trie(labels, childCounts);
+  const paths = keys.map((key, node) => key ?? trie.getPath(node));
+  const backoffNodes = paths.map(path => trie.findNode(path.slice(1)));
+  const counts = paths.map(path => countsByPath.get(path) ?? 0);
   const { probabilities, backoffWeights } = smoothCounts(
-    layout,
+    trie,
     counts,
     backoffNodes,
   );
   return {
     symbols: tokens.map(parseToken),
-    labels: layout.labels,
-    childCounts: layout.childCounts,
-    costs: probabilities.map(probability => convertToCost(probability)),
-    backoffCosts: backoffWeights.map(weight => convertToCost(weight)),
+    labels,
+    childCounts,
+    costs: packIntegers(probabilities.map(convertToCost)),
+    backoffCosts: packIntegers(backoffWeights.map(convertToCost)),
     backoffNodes,
   };
 }

@@ -1,9 +1,8 @@
-import type {
-  WordListData,
-  WordPairData,
-} from '../../src/engine/suggestions/LanguageData';
+import type { WordListData } from '../../src/engine/suggestions/LanguageData';
 import { buildLexiconData } from '../../src/engine/suggestions/Lexicon';
+import { packIntegers } from '../../src/engine/suggestions/packedIntegers';
 import { Trie } from '../../src/engine/suggestions/Trie';
+import type { WordPairs } from '../../src/engine/suggestions/WordPairs';
 import { getMatchKey } from '../../src/engine/text/normalization';
 import type { Counts } from '../dictionary/counts';
 import { convertToCost } from './cost';
@@ -37,25 +36,38 @@ export function buildWordListData(frequencies: Counts): WordListData {
   return { lexicon: buildLexiconData(costsByKey), displayForms };
 }
 
+function groupByPreviousWord(pairRows: string[][]): Map<string, string[][]> {
+  const rowsByPreviousWord = new Map<string, string[][]>();
+  for (const row of pairRows) {
+    const rows = rowsByPreviousWord.get(row[0]) ?? [];
+    rows.push(row);
+    rowsByPreviousWord.set(row[0], rows);
+  }
+  return rowsByPreviousWord;
+}
+
 /** `pairRows` holds previous word, next word and count, highest count first. */
-export function buildWordPairData(
+export function buildWordPairs(
   pairRows: string[][],
   frequencies: Counts,
   { lexicon }: WordListData,
-): WordPairData {
+): WordPairs {
   const trie = new Trie(lexicon.labels, lexicon.childCounts);
   const totalFrequency = getTotalFrequency(frequencies);
-  const data: WordPairData = {};
-  for (const [previousWord, nextWord, count] of pairRows) {
-    const previousNode = trie.findNode(getMatchKey(previousWord));
-    const { nodes, costs } = (data[previousNode] ??= { nodes: [], costs: [] });
-    if (nodes.length < MAX_NEXT_WORD_COUNT) {
+  const previousNodes: number[] = [];
+  const offsets = [0];
+  const nextNodes: number[] = [];
+  const costs: number[] = [];
+  for (const [previousWord, rows] of groupByPreviousWord(pairRows)) {
+    for (const [, nextWord, count] of rows.slice(0, MAX_NEXT_WORD_COUNT)) {
       const pairProbability =
         (Number(count) - PAIR_DISCOUNT) / frequencies.get(previousWord)!;
       const wordProbability = frequencies.get(nextWord)! / totalFrequency;
-      nodes.push(trie.findNode(getMatchKey(nextWord)));
+      nextNodes.push(trie.findNode(getMatchKey(nextWord)));
       costs.push(getWordCost(pairProbability + wordProbability));
     }
+    previousNodes.push(trie.findNode(getMatchKey(previousWord)));
+    offsets.push(nextNodes.length);
   }
-  return data;
+  return { previousNodes, offsets, nextNodes, costs: packIntegers(costs) };
 }

@@ -30,7 +30,7 @@ test('alignment omits a word that is too long for its spelling', () => {
 test('the probabilities after every n-gram sum to one', () => {
   const data = buildSpellingModelData(countNgrams(alignPairs(PAIRS)));
   const model = new SpellingModel(data);
-  data.costs.forEach((_cost, state) => {
+  data.backoffNodes.forEach((_backoffNode, state) => {
     const probabilities = data.symbols.map((_, symbol) =>
       Math.exp(-model.getCost(state, symbol) / 100),
     );

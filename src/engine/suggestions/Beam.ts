@@ -1,4 +1,4 @@
-import type { Lexicon } from './Lexicon';
+import { INFINITE_COST, type Lexicon } from './Lexicon';
 
 /** One Assamese reading of the Latin letters typed so far. */
 export interface Hypothesis {
@@ -19,28 +19,31 @@ export function estimateCost({ matchCost, lexicon, node }: Hypothesis): number {
 /** Keeps the `width` hypotheses with the lowest estimated cost, in that order. */
 export class Beam {
   readonly hypotheses: Hypothesis[] = [];
+  /** The lowest estimated cost that the beam rejects. */
+  costLimit: number = INFINITE_COST;
   private readonly estimatedCosts: number[] = [];
 
   constructor(private readonly width: number) {}
 
   acceptsCost(estimatedCost: number): boolean {
-    return (
-      this.hypotheses.length < this.width ||
-      estimatedCost < this.estimatedCosts[this.width - 1]
-    );
+    return estimatedCost < this.costLimit;
   }
 
   add(hypothesis: Hypothesis): void {
+    const { hypotheses, estimatedCosts, width } = this;
     const estimatedCost = estimateCost(hypothesis);
-    let index = this.hypotheses.length;
-    while (index > 0 && this.estimatedCosts[index - 1] > estimatedCost) {
+    let index = hypotheses.length;
+    while (index > 0 && estimatedCosts[index - 1] > estimatedCost) {
       index--;
     }
-    this.hypotheses.splice(index, 0, hypothesis);
-    this.estimatedCosts.splice(index, 0, estimatedCost);
-    if (this.hypotheses.length > this.width) {
-      this.hypotheses.pop();
-      this.estimatedCosts.pop();
+    hypotheses.splice(index, 0, hypothesis);
+    estimatedCosts.splice(index, 0, estimatedCost);
+    if (hypotheses.length > width) {
+      hypotheses.pop();
+      estimatedCosts.pop();
+    }
+    if (hypotheses.length === width) {
+      this.costLimit = estimatedCosts[width - 1];
     }
   }
 }

@@ -2,12 +2,12 @@ import { getMatchKey } from '../text/normalization';
 import { isWellFormedWord } from '../text/orthography';
 import { rankEnglishWords } from './english';
 import { isListedWord, type LanguageData } from './LanguageData';
-import { buildLexiconData, Lexicon } from './Lexicon';
 import type { PhoneticInput } from './PhoneticInput';
 import { PhoneticMatcher } from './PhoneticMatcher';
 import { Ranking } from './Ranking';
 import { SpellingSearch } from './SpellingSearch';
 import { PHONETIC_SLOT_COUNT, STRIP_SLOT_COUNT } from './types';
+import { buildNextWordLexicon } from './WordPairs';
 
 const DICTIONARY_BEAM_WIDTH = 24;
 const NEXT_WORD_BEAM_WIDTH = 6;
@@ -49,7 +49,11 @@ export class BuiltInWordIndex {
     if (previousWord === this.previousWord) {
       return;
     }
-    const lexicon = this.buildNextWordLexicon(previousWord ?? '');
+    const lexicon = buildNextWordLexicon(
+      this.language.wordPairs,
+      this.language.assameseWords.trie,
+      getMatchKey(previousWord ?? ''),
+    );
     const search = new SpellingSearch(this.language.spellingModel, {
       lexicon,
       beamWidth: NEXT_WORD_BEAM_WIDTH,
@@ -102,17 +106,6 @@ export class BuiltInWordIndex {
       );
     }
     return ranking.getKeys();
-  }
-
-  private buildNextWordLexicon(previousWord: string): Lexicon {
-    const { trie } = this.language.assameseWords;
-    const previousNode = trie.findNode(getMatchKey(previousWord));
-    const nextWords = this.language.wordPairs[previousNode];
-    const costsByKey = new Map<string, number>();
-    nextWords?.nodes.forEach((node, index) => {
-      costsByKey.set(trie.getPath(node), nextWords.costs[index]);
-    });
-    return new Lexicon(buildLexiconData(costsByKey));
   }
 
   private rankWholeWords(input: PhoneticInput): Ranking {

@@ -2,21 +2,13 @@ import { getMatchKey } from '../text/normalization';
 import type { AssetReader } from '../types';
 import { Lexicon, type LexiconData } from './Lexicon';
 import { SpellingModel } from './SpellingModel';
+import type { WordPairs } from './WordPairs';
 
 export interface WordListData {
   lexicon: LexiconData;
   /** The words that differ from their match key by a capital or a joiner. */
   displayForms: string[];
 }
-
-/** Words are nodes of the Assamese lexicon. */
-export interface NextWords {
-  nodes: number[];
-  costs: number[];
-}
-
-/** Indexed by the node of the previous word. */
-export type WordPairData = Partial<Record<number, NextWords>>;
 
 export interface ConjunctEntry {
   base: string;
@@ -48,7 +40,7 @@ export interface LanguageData {
   suffixes: Lexicon;
   englishWords: Lexicon;
   displayFormsByKey: ReadonlyMap<string, string>;
-  wordPairs: WordPairData;
+  wordPairs: WordPairs;
   /** From the match key of a misspelling to that of its correction. */
   corrections: ReadonlyMap<string, string>;
   conjuncts: readonly ConjunctEntry[];

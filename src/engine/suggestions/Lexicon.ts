@@ -1,44 +1,47 @@
+import {
+  getInteger,
+  type PackedIntegers,
+  packIntegers,
+} from './packedIntegers';
 import type { Ranking } from './Ranking';
-import { buildTrieLayout, NO_NODE, Trie } from './Trie';
+import { NO_NODE, ROOT_NODE, Trie } from './Trie';
+import { buildTrieLayout } from './TrieLayout';
 
 /** One element per trie node. */
 export interface LexiconData {
   labels: string;
-  childCounts: number[];
-  wordCosts: number[];
+  childCounts: PackedIntegers;
+  wordCosts: PackedIntegers;
 }
 
 /** The stored cost of a node that ends no word. Word costs are positive. */
 const NO_WORD = 0;
 /** Exceeds every real cost, and sums of it stay within 32 bits. */
-const INFINITE_COST = 100_000_000;
+export const INFINITE_COST = 100_000_000;
 
 /** A set of match keys, each with a cost that is lower for a likelier word. */
 export class Lexicon {
   readonly trie: Trie;
-  private readonly wordCosts: readonly number[];
+  private readonly wordCosts: PackedIntegers;
   private readonly bestCosts: Int32Array;
 
   constructor({ labels, childCounts, wordCosts }: LexiconData) {
     this.trie = new Trie(labels, childCounts);
     this.wordCosts = wordCosts;
-    this.bestCosts = new Int32Array(wordCosts.length);
-    for (let node = wordCosts.length - 1; node >= 0; node--) {
-      let bestCost = this.getWordCost(node);
-      const childLimit = this.trie.getChildLimit(node);
-      for (
-        let child = this.trie.getFirstChild(node);
-        child < childLimit;
-        child++
-      ) {
-        bestCost = Math.min(bestCost, this.bestCosts[child]);
+    const bestCosts = new Int32Array(wordCosts.length).fill(INFINITE_COST);
+    for (let node = ROOT_NODE; node < wordCosts.length; node++) {
+      const wordCost = getInteger(wordCosts, node);
+      let ancestor = node;
+      while (wordCost !== NO_WORD && wordCost < bestCosts[ancestor]) {
+        bestCosts[ancestor] = wordCost;
+        ancestor = this.trie.getParent(ancestor);
       }
-      this.bestCosts[node] = bestCost;
     }
+    this.bestCosts = bestCosts;
   }
 
   isWord(node: number): boolean {
-    return node !== NO_NODE && this.wordCosts[node] !== NO_WORD;
+    return node !== NO_NODE && getInteger(this.wordCosts, node) !== NO_WORD;
   }
 
   hasKey(key: string): boolean {
@@ -46,7 +49,7 @@ export class Lexicon {
   }
 
   getWordCost(node: number): number {
-    return this.isWord(node) ? this.wordCosts[node] : INFINITE_COST;
+    return this.isWord(node) ? getInteger(this.wordCosts, node) : INFINITE_COST;
   }
 
   /** Returns the lowest cost of the words at and below `node`. */
@@ -101,7 +104,9 @@ export class Lexicon {
 export function buildLexiconData(
   costsByKey: ReadonlyMap<string, number>,
 ): LexiconData {
-  const { labels, childCounts, paths } = buildTrieLayout(costsByKey.keys());
-  const wordCosts = paths.map(path => costsByKey.get(path) ?? NO_WORD);
-  return { labels, childCounts, wordCosts };
+  const { labels, childCounts, keys } = buildTrieLayout(costsByKey.keys());
+  const wordCosts = keys.map(key =>
+    key === null ? NO_WORD : costsByKey.get(key)!,
+  );
+  return { labels, childCounts, wordCosts: packIntegers(wordCosts) };
 }

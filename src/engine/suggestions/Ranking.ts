@@ -8,12 +8,12 @@ const MAX_MATCH_COST = 1_000_000;
 
 /** Keeps the cheapest distinct keys. Of equal costs, the first added wins. */
 export class Ranking {
-  private candidates: Candidate[] = [];
+  private readonly candidates: Candidate[] = [];
+  private costLimit = MAX_MATCH_COST;
 
   constructor(
     private readonly capacity: number,
     private readonly isAllowed: (key: string) => boolean,
-    private costLimit: number = MAX_MATCH_COST,
   ) {}
 
   acceptsCost(cost: number): boolean {
@@ -21,22 +21,19 @@ export class Ranking {
   }
 
   add(key: string, cost: number): void {
-    if (!this.acceptsCost(cost) || !this.isAllowed(key)) {
+    if (!this.acceptsCost(cost)) {
       return;
     }
-    const cheaper = this.candidates.filter(other => other.cost <= cost);
-    if (cheaper.some(other => other.key === key)) {
-      return;
-    }
-    const costlier = this.candidates.filter(
-      other => other.cost > cost && other.key !== key,
+    const duplicateIndex = this.candidates.findIndex(
+      other => other.key === key,
     );
-    this.candidates = [...cheaper, { key, cost }, ...costlier].slice(
-      0,
-      this.capacity,
-    );
-    if (this.candidates.length === this.capacity) {
-      this.costLimit = this.candidates[this.capacity - 1].cost;
+    if (duplicateIndex < 0) {
+      if (this.isAllowed(key)) {
+        this.insertCandidate({ key, cost });
+      }
+    } else if (cost < this.candidates[duplicateIndex].cost) {
+      this.candidates.splice(duplicateIndex, 1);
+      this.insertCandidate({ key, cost });
     }
   }
 
@@ -46,5 +43,20 @@ export class Ranking {
 
   getKeys(): string[] {
     return this.candidates.map(candidate => candidate.key);
+  }
+
+  private insertCandidate(candidate: Candidate): void {
+    const { candidates, capacity } = this;
+    let index = candidates.length;
+    while (index > 0 && candidates[index - 1].cost > candidate.cost) {
+      index--;
+    }
+    candidates.splice(index, 0, candidate);
+    if (candidates.length > capacity) {
+      candidates.pop();
+    }
+    if (candidates.length === capacity) {
+      this.costLimit = candidates[capacity - 1].cost;
+    }
   }
 }

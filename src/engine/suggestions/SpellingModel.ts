@@ -1,3 +1,5 @@
+import { INFINITE_COST } from './Lexicon';
+import { getInteger, type PackedIntegers } from './packedIntegers';
 import { NO_NODE, ROOT_NODE, Trie } from './Trie';
 
 /** One Latin letter and the Assamese text, possibly empty, that it stands for. */
@@ -6,14 +8,14 @@ export interface SpellingSymbol {
   output: string;
 }
 
-/** The arrays after `symbols` have one element per n-gram, in trie order. */
+/** The fields after `symbols` have one element per n-gram, in trie order. */
 export interface SpellingModelData {
   symbols: SpellingSymbol[];
   /** The character code of a label is an index into `symbols`. */
   labels: string;
-  childCounts: number[];
-  costs: number[];
-  backoffCosts: number[];
+  childCounts: PackedIntegers;
+  costs: PackedIntegers;
+  backoffCosts: PackedIntegers;
   /** The n-gram without its first symbol. */
   backoffNodes: number[];
 }
@@ -46,12 +48,23 @@ export class SpellingModel {
     return this.data.symbols[symbol].output;
   }
 
-  getCost(state: number, symbol: number): number {
-    const node = this.trie.findChild(state, symbol);
-    return node === NO_NODE
-      ? this.data.backoffCosts[state] +
-          this.getCost(this.data.backoffNodes[state], symbol)
-      : this.data.costs[node];
+  /** The result is exact only below `costLimit`, where backing off stops. */
+  getCost(
+    state: number,
+    symbol: number,
+    costLimit: number = INFINITE_COST,
+  ): number {
+    let context = state;
+    let cost = 0;
+    while (cost < costLimit) {
+      const node = this.trie.findChild(context, symbol);
+      if (node !== NO_NODE) {
+        return cost + getInteger(this.data.costs, node);
+      }
+      cost += getInteger(this.data.backoffCosts, context);
+      context = this.data.backoffNodes[context];
+    }
+    return cost;
   }
 
   /** Counts half, because the training words are longer than those of running text. */

@@ -1,4 +1,4 @@
-import { Beam, type Hypothesis } from './Beam';
+import { Beam, estimateCost, type Hypothesis } from './Beam';
 import type { Lexicon } from './Lexicon';
 import type { SpellingModel } from './SpellingModel';
 import { NO_NODE, ROOT_NODE } from './Trie';
@@ -15,6 +15,8 @@ export interface SearchOptions {
 }
 
 const MIN_STEM_LENGTH = 3;
+/** Longer than the spelling of any listed word. It bounds the time of one query. */
+const MAX_SPELLING_LENGTH = 40;
 
 /**
  * A beam search from Latin letters to the beginnings of Assamese words. It keeps
@@ -41,6 +43,12 @@ export class SpellingSearch {
 
   /** Returns the readings of lower-case `latin`, likeliest first. */
   findHypotheses(latin: string): readonly Hypothesis[] {
+    if (latin.length > MAX_SPELLING_LENGTH) {
+      return [];
+    }
+    if (latin === this.latin) {
+      return this.beams[latin.length];
+    }
     let sharedLength = 0;
     while (
       sharedLength < latin.length &&
@@ -67,8 +75,11 @@ export class SpellingSearch {
       ...hypotheses,
       ...this.startSuffixes(hypotheses),
     ]) {
-      for (const symbol of symbols) {
-        this.appendSymbol(hypothesis, symbol, beam);
+      // No symbol lowers the estimate.
+      if (beam.acceptsCost(estimateCost(hypothesis))) {
+        for (const symbol of symbols) {
+          this.appendSymbol(hypothesis, symbol, beam);
+        }
       }
     }
     if (typoCost !== undefined) {
@@ -106,14 +117,18 @@ export class SpellingSearch {
     if (node === NO_NODE) {
       return;
     }
-    const matchCost =
-      previous.matchCost + this.model.getCost(previous.modelState, symbol);
-    if (beam.acceptsCost(matchCost + (lexicon?.getBestCost(node) ?? 0))) {
-      const modelState = this.model.getNextState(previous.modelState, symbol);
+    const wordCost = lexicon?.getBestCost(node) ?? 0;
+    const symbolCostLimit = beam.costLimit - previous.matchCost - wordCost;
+    const symbolCost = this.model.getCost(
+      previous.modelState,
+      symbol,
+      symbolCostLimit,
+    );
+    if (symbolCost < symbolCostLimit) {
       beam.add({
         text: previous.text + output,
-        matchCost,
-        modelState,
+        matchCost: previous.matchCost + symbolCost,
+        modelState: this.model.getNextState(previous.modelState, symbol),
         lexicon,
         node,
       });

@@ -1,3 +1,5 @@
+import { getInteger, type PackedIntegers } from './packedIntegers';
+
 export const ROOT_NODE = 0;
 export const NO_NODE = -1;
 
@@ -7,14 +9,25 @@ export const NO_NODE = -1;
  */
 export class Trie {
   private readonly firstChildren: Int32Array;
+  private readonly parents: Int32Array;
 
-  constructor(private readonly labels: string, childCounts: readonly number[]) {
-    this.firstChildren = new Int32Array(childCounts.length + 1);
-    this.firstChildren[ROOT_NODE] = ROOT_NODE + 1;
-    for (let node = 0; node < childCounts.length; node++) {
-      this.firstChildren[node + 1] =
-        this.firstChildren[node] + childCounts[node];
+  constructor(private readonly labels: string, childCounts: PackedIntegers) {
+    this.firstChildren = new Int32Array(labels.length + 1);
+    this.parents = new Int32Array(labels.length);
+    let child = ROOT_NODE + 1;
+    for (let node = ROOT_NODE; node < labels.length; node++) {
+      this.firstChildren[node] = child;
+      const childLimit = child + getInteger(childCounts, node);
+      while (child < childLimit) {
+        this.parents[child++] = node;
+      }
     }
+    this.firstChildren[labels.length] = child;
+  }
+
+  /** The root is its own parent. */
+  getParent(node: number): number {
+    return this.parents[node];
   }
 
   getLabel(node: number): string {
@@ -58,51 +71,14 @@ export class Trie {
   }
 
   getPath(node: number): string {
-    return node === ROOT_NODE
-      ? ''
-      : this.getPath(this.findParent(node)) + this.labels[node];
-  }
-
-  private findParent(node: number): number {
-    let low = ROOT_NODE;
-    let high = node;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (this.getChildLimit(middle) <= node) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
+    let path = '';
+    for (
+      let ancestor = node;
+      ancestor !== ROOT_NODE;
+      ancestor = this.parents[ancestor]
+    ) {
+      path = this.labels[ancestor] + path;
     }
-    return low;
+    return path;
   }
-}
-
-export interface TrieLayout {
-  labels: string;
-  childCounts: number[];
-  /** The concatenated labels from the root to each node. */
-  paths: string[];
-}
-
-export function buildTrieLayout(keys: Iterable<string>): TrieLayout {
-  const childCountsByPath = new Map([['', 0]]);
-  const pathsByDepth = [['']];
-  function addPath(path: string): void {
-    if (childCountsByPath.has(path)) {
-      return;
-    }
-    const parentPath = path.slice(0, -1);
-    addPath(parentPath);
-    childCountsByPath.set(parentPath, childCountsByPath.get(parentPath)! + 1);
-    childCountsByPath.set(path, 0);
-    (pathsByDepth[path.length] ??= []).push(path);
-  }
-  [...keys].sort().forEach(addPath);
-  const paths = pathsByDepth.flat();
-  return {
-    labels: paths.map(path => path.slice(-1) || ' ').join(''),
-    childCounts: paths.map(path => childCountsByPath.get(path)!),
-    paths,
-  };
 }

@@ -1,5 +1,6 @@
 import { APOSTROPHE } from '../text/characters';
 import type { LanguageData } from './LanguageData';
+import { INFINITE_COST } from './Lexicon';
 import type { Ranking } from './Ranking';
 import { NO_NODE, ROOT_NODE } from './Trie';
 
@@ -18,30 +19,39 @@ export function rankEnglishWords(
   englishWords.rankCompletions(key, weights.englishCompletionCost, ranking);
 
   /** Ranks the path to `node` followed by `ending`, if that is a word. */
-  function rankEdit(node: number, ending: string): void {
-    const wordNode = trie.findNode(ending, node);
-    if (!englishWords.isWord(wordNode)) {
+  function rankEdit(node: number, ending: string, matchCost: number): void {
+    if (!ranking.acceptsCost(matchCost + englishWords.getBestCost(node))) {
       return;
     }
-    const word = trie.getPath(wordNode);
-    if (word.replace(APOSTROPHE, '') === key) {
-      englishWords.rankWord(word, 0, ranking);
-    } else if (key.length >= MIN_CORRECTED_LENGTH) {
-      englishWords.rankWord(word, editCost, ranking);
+    const wordNode = trie.findNode(ending, node);
+    if (englishWords.isWord(wordNode)) {
+      ranking.add(
+        trie.getPath(wordNode),
+        matchCost + englishWords.getWordCost(wordNode),
+      );
     }
   }
 
+  const cost = key.length >= MIN_CORRECTED_LENGTH ? editCost : INFINITE_COST;
   let node = ROOT_NODE;
   for (let index = 0; index < key.length && node !== NO_NODE; index++) {
     const fromLetter = key.slice(index);
     const afterLetter = key.slice(index + 1);
     // Deletion and transposition, then substitution and insertion.
-    rankEdit(node, afterLetter);
-    rankEdit(node, afterLetter.slice(0, 1) + key[index] + afterLetter.slice(1));
+    rankEdit(node, afterLetter, cost);
+    rankEdit(
+      node,
+      afterLetter.slice(0, 1) + key[index] + afterLetter.slice(1),
+      cost,
+    );
     const childLimit = trie.getChildLimit(node);
     for (let child = trie.getFirstChild(node); child < childLimit; child++) {
-      rankEdit(child, afterLetter);
-      rankEdit(child, fromLetter);
+      rankEdit(child, afterLetter, cost);
+      rankEdit(
+        child,
+        fromLetter,
+        trie.getLabel(child) === APOSTROPHE ? 0 : cost,
+      );
     }
     node = trie.findChild(node, key.charCodeAt(index));
   }

@@ -20,7 +20,11 @@ class Beam(private val width: Int) {
     val hypotheses = ArrayList<Hypothesis>(width + 1)
     private val estimatedCosts = ArrayList<Int>(width + 1)
 
-    fun acceptsCost(estimatedCost: Int): Boolean = hypotheses.size < width || estimatedCost < estimatedCosts[width - 1]
+    /** The lowest estimated cost that the beam rejects. */
+    var costLimit: Int = INFINITE_COST
+        private set
+
+    fun acceptsCost(estimatedCost: Int): Boolean = estimatedCost < costLimit
 
     fun add(hypothesis: Hypothesis) {
         val estimatedCost = estimateCost(hypothesis)
@@ -32,5 +36,6 @@ class Beam(private val width: Int) {
             hypotheses.removeAt(width)
             estimatedCosts.removeAt(width)
         }
+        if (hypotheses.size == width) costLimit = estimatedCosts[width - 1]
     }
 }

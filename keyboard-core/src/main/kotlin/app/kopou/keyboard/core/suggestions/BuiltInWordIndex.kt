@@ -27,7 +27,7 @@ class BuiltInWordIndex(private val language: LanguageData, private val isAllowed
     /** The words that follow [previousWord] become a second, cheaper lexicon. */
     fun setPreviousWord(previousWord: String?) {
         if (previousWord == this.previousWord) return
-        val lexicon = buildNextWordLexicon(previousWord.orEmpty())
+        val lexicon = buildNextWordLexicon(language.wordPairs, assameseWords.trie, getMatchKey(previousWord.orEmpty()))
         val search = SpellingSearch(spellingModel, SearchOptions(lexicon, NEXT_WORD_BEAM_WIDTH))
         matchers = listOf(PhoneticMatcher(language, lexicon, search), dictionaryMatcher)
         this.previousWord = previousWord
@@ -62,14 +62,6 @@ class BuiltInWordIndex(private val language: LanguageData, private val isAllowed
             ranking.add(wholeWord.key, wholeWord.cost - weights.wholeWordBonus)
         }
         return ranking.getKeys()
-    }
-
-    private fun buildNextWordLexicon(previousWord: String): Lexicon {
-        val trie = assameseWords.trie
-        val nextWords = language.wordPairs[trie.findNode(getMatchKey(previousWord))]
-        val costsByKey = HashMap<String, Int>()
-        nextWords?.nodes?.forEachIndexed { index, node -> costsByKey[trie.getPath(node)] = nextWords.costs[index] }
-        return Lexicon(buildLexiconData(costsByKey))
     }
 
     private fun rankWholeWords(input: PhoneticInput): Ranking {

@@ -13,27 +13,25 @@ fun rankEnglishWords(language: LanguageData, key: String, editCost: Int, ranking
     englishWords.rankCompletions(key, language.weights.englishCompletionCost, ranking)
 
     /** Ranks the path to [node] followed by [ending], if that is a word. */
-    fun rankEdit(node: Int, ending: String) {
+    fun rankEdit(node: Int, ending: String, matchCost: Int) {
+        if (!ranking.acceptsCost(matchCost + englishWords.getBestCost(node))) return
         val wordNode = trie.findNode(ending, node)
-        if (!englishWords.isWord(wordNode)) return
-        val word = trie.getPath(wordNode)
-        if (word.replaceFirst(APOSTROPHE.toString(), "") == key) {
-            englishWords.rankWord(word, 0, ranking)
-        } else if (key.length >= MIN_CORRECTED_LENGTH) {
-            englishWords.rankWord(word, editCost, ranking)
+        if (englishWords.isWord(wordNode)) {
+            ranking.add(trie.getPath(wordNode), matchCost + englishWords.getWordCost(wordNode))
         }
     }
 
+    val cost = if (key.length >= MIN_CORRECTED_LENGTH) editCost else INFINITE_COST
     var node = ROOT_NODE
     for (index in key.indices) {
         val fromLetter = key.drop(index)
         val afterLetter = key.drop(index + 1)
         // Deletion and transposition, then substitution and insertion.
-        rankEdit(node, afterLetter)
-        rankEdit(node, afterLetter.take(1) + key[index] + afterLetter.drop(1))
+        rankEdit(node, afterLetter, cost)
+        rankEdit(node, afterLetter.take(1) + key[index] + afterLetter.drop(1), cost)
         for (child in trie.getFirstChild(node) until trie.getChildLimit(node)) {
-            rankEdit(child, afterLetter)
-            rankEdit(child, fromLetter)
+            rankEdit(child, afterLetter, cost)
+            rankEdit(child, fromLetter, if (trie.getLabel(child) == APOSTROPHE) 0 else cost)
         }
         node = trie.findChild(node, key[index].code)
         if (node == NO_NODE) break

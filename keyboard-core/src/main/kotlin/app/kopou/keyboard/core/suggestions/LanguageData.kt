@@ -9,10 +9,6 @@ import kotlinx.serialization.Serializable
 @Serializable
 class WordListData(val lexicon: LexiconData, val displayForms: List<String>)
 
-/** Words are nodes of the Assamese lexicon. */
-@Serializable
-class NextWords(val nodes: IntArray, val costs: IntArray)
-
 @Serializable
 class ConjunctEntry(val base: String, val conjunct: String, val rank: Int)
 
@@ -41,8 +37,7 @@ data class LanguageData(
     val suffixes: Lexicon,
     val englishWords: Lexicon,
     val displayFormsByKey: Map<String, String>,
-    /** Indexed by the node of the previous word. */
-    val wordPairs: Map<Int, NextWords>,
+    val wordPairs: WordPairs,
     /** From the match key of a misspelling to that of its correction. */
     val corrections: Map<String, String>,
     val conjuncts: List<ConjunctEntry>,

@@ -4,35 +4,36 @@ import kotlinx.serialization.Serializable
 
 /** One element per trie node. */
 @Serializable
-class LexiconData(val labels: String, val childCounts: IntArray, val wordCosts: IntArray)
+class LexiconData(val labels: String, val childCounts: PackedIntegers, val wordCosts: PackedIntegers)
 
 /** The stored cost of a node that ends no word. Word costs are positive. */
 private const val NO_WORD = 0
 
 /** Exceeds every real cost, and sums of it stay within 32 bits. */
-private const val INFINITE_COST = 100_000_000
+const val INFINITE_COST = 100_000_000
 
 /** A set of match keys, each with a cost that is lower for a likelier word. */
 class Lexicon(data: LexiconData) {
     val trie = Trie(data.labels, data.childCounts)
-    private val wordCosts: IntArray = data.wordCosts
-    private val bestCosts = IntArray(wordCosts.size)
+    private val wordCosts: PackedIntegers = data.wordCosts
+    private val bestCosts = IntArray(wordCosts.length) { INFINITE_COST }
 
     init {
-        for (node in wordCosts.indices.reversed()) {
-            var bestCost = getWordCost(node)
-            for (child in trie.getFirstChild(node) until trie.getChildLimit(node)) {
-                bestCost = minOf(bestCost, bestCosts[child])
+        for (node in wordCosts.indices) {
+            val wordCost = getInteger(wordCosts, node)
+            var ancestor = node
+            while (wordCost != NO_WORD && wordCost < bestCosts[ancestor]) {
+                bestCosts[ancestor] = wordCost
+                ancestor = trie.getParent(ancestor)
             }
-            bestCosts[node] = bestCost
         }
     }
 
-    fun isWord(node: Int): Boolean = node != NO_NODE && wordCosts[node] != NO_WORD
+    fun isWord(node: Int): Boolean = node != NO_NODE && getInteger(wordCosts, node) != NO_WORD
 
     fun hasKey(key: String): Boolean = isWord(trie.findNode(key))
 
-    fun getWordCost(node: Int): Int = if (isWord(node)) wordCosts[node] else INFINITE_COST
+    fun getWordCost(node: Int): Int = if (isWord(node)) getInteger(wordCosts, node) else INFINITE_COST
 
     /** Returns the lowest cost of the words at and below [node]. */
     fun getBestCost(node: Int): Int = bestCosts[node]
@@ -62,6 +63,6 @@ class Lexicon(data: LexiconData) {
 
 fun buildLexiconData(costsByKey: Map<String, Int>): LexiconData {
     val layout = buildTrieLayout(costsByKey.keys)
-    val wordCosts = IntArray(layout.paths.size) { costsByKey[layout.paths[it]] ?: NO_WORD }
-    return LexiconData(layout.labels, layout.childCounts, wordCosts)
+    val wordCosts = layout.keys.map { key -> if (key == null) NO_WORD else costsByKey.getValue(key) }
+    return LexiconData(layout.labels, layout.childCounts, packIntegers(wordCosts))
 }

@@ -7,21 +7,31 @@ private const val MAX_MATCH_COST = 1_000_000
 
 /** Keeps the cheapest distinct keys. Of equal costs, the first added wins. */
 class Ranking(private val capacity: Int, private val isAllowed: (key: String) -> Boolean) {
+    private val candidates = ArrayList<Candidate>(capacity + 1)
     private var costLimit = MAX_MATCH_COST
-    private var candidates: List<Candidate> = emptyList()
 
     fun acceptsCost(cost: Int): Boolean = cost < costLimit
 
     fun add(key: String, cost: Int) {
-        if (!acceptsCost(cost) || !isAllowed(key)) return
-        val cheaper = candidates.filter { it.cost <= cost }
-        if (cheaper.any { it.key == key }) return
-        val costlier = candidates.filter { it.cost > cost && it.key != key }
-        candidates = (cheaper + Candidate(key, cost) + costlier).take(capacity)
-        if (candidates.size == capacity) costLimit = candidates[capacity - 1].cost
+        if (!acceptsCost(cost)) return
+        val duplicateIndex = candidates.indexOfFirst { it.key == key }
+        if (duplicateIndex < 0) {
+            if (isAllowed(key)) insertCandidate(Candidate(key, cost))
+        } else if (cost < candidates[duplicateIndex].cost) {
+            candidates.removeAt(duplicateIndex)
+            insertCandidate(Candidate(key, cost))
+        }
     }
 
     fun getCandidates(): List<Candidate> = candidates
 
     fun getKeys(): List<String> = candidates.map { it.key }
+
+    private fun insertCandidate(candidate: Candidate) {
+        var index = candidates.size
+        while (index > 0 && candidates[index - 1].cost > candidate.cost) index--
+        candidates.add(index, candidate)
+        if (candidates.size > capacity) candidates.removeAt(capacity)
+        if (candidates.size == capacity) costLimit = candidates[capacity - 1].cost
+    }
 }

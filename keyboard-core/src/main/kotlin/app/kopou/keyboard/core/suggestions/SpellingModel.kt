@@ -6,15 +6,15 @@ import kotlinx.serialization.Serializable
 @Serializable
 class SpellingSymbol(val latin: String, val output: String)
 
-/** The arrays after [symbols] have one element per n-gram, in trie order. */
+/** The fields after [symbols] have one element per n-gram, in trie order. */
 @Serializable
 class SpellingModelData(
     val symbols: List<SpellingSymbol>,
     /** The character code of a label is an index into [symbols]. */
     val labels: String,
-    val childCounts: IntArray,
-    val costs: IntArray,
-    val backoffCosts: IntArray,
+    val childCounts: PackedIntegers,
+    val costs: PackedIntegers,
+    val backoffCosts: PackedIntegers,
     /** The n-gram without its first symbol. */
     val backoffNodes: IntArray,
 )
@@ -36,13 +36,17 @@ class SpellingModel(private val data: SpellingModelData) {
 
     fun getOutput(symbol: Int): String = data.symbols[symbol].output
 
-    fun getCost(state: Int, symbol: Int): Int {
-        val node = trie.findChild(state, symbol)
-        return if (node == NO_NODE) {
-            data.backoffCosts[state] + getCost(data.backoffNodes[state], symbol)
-        } else {
-            data.costs[node]
+    /** The result is exact only below [costLimit], where backing off stops. */
+    fun getCost(state: Int, symbol: Int, costLimit: Int = INFINITE_COST): Int {
+        var context = state
+        var cost = 0
+        while (cost < costLimit) {
+            val node = trie.findChild(context, symbol)
+            if (node != NO_NODE) return cost + getInteger(data.costs, node)
+            cost += getInteger(data.backoffCosts, context)
+            context = data.backoffNodes[context]
         }
+        return cost
     }
 
     /** Counts half, because the training words are longer than those of running text. */

@@ -12,6 +12,9 @@ class SearchOptions(
 
 private const val MIN_STEM_LENGTH = 3
 
+/** Longer than the spelling of any listed word. It bounds the time of one query. */
+private const val MAX_SPELLING_LENGTH = 40
+
 /**
  * A beam search from Latin letters to the beginnings of Assamese words. It keeps the beam of each earlier letter,
  * so a new letter costs one step and a backspace none.
@@ -23,6 +26,8 @@ class SpellingSearch(private val model: SpellingModel, private val options: Sear
 
     /** Returns the readings of lower-case [latin], likeliest first. */
     fun findHypotheses(latin: String): List<Hypothesis> {
+        if (latin.length > MAX_SPELLING_LENGTH) return emptyList()
+        if (latin == this.latin) return beams[latin.length]
         val sharedLength = latin.commonPrefixWith(this.latin).length
         beams.subList(sharedLength + 1, beams.size).clear()
         for (index in sharedLength until latin.length) {
@@ -36,7 +41,10 @@ class SpellingSearch(private val model: SpellingModel, private val options: Sear
         val beam = Beam(options.beamWidth)
         val symbols = model.getSymbols(letter)
         for (hypothesis in hypotheses + startSuffixes(hypotheses)) {
-            for (symbol in symbols) appendSymbol(hypothesis, symbol, beam)
+            // No symbol lowers the estimate.
+            if (beam.acceptsCost(estimateCost(hypothesis))) {
+                for (symbol in symbols) appendSymbol(hypothesis, symbol, beam)
+            }
         }
         if (options.typoCost != null) addTypos(hypotheses, options.typoCost, beam)
         return beam.hypotheses
@@ -59,10 +67,12 @@ class SpellingSearch(private val model: SpellingModel, private val options: Sear
         val output = model.getOutput(symbol)
         val node = lexicon?.trie?.findNode(output, previous.node) ?: ROOT_NODE
         if (node == NO_NODE) return
-        val matchCost = previous.matchCost + model.getCost(previous.modelState, symbol)
-        if (beam.acceptsCost(matchCost + (lexicon?.getBestCost(node) ?: 0))) {
+        val wordCost = lexicon?.getBestCost(node) ?: 0
+        val symbolCostLimit = beam.costLimit - previous.matchCost - wordCost
+        val symbolCost = model.getCost(previous.modelState, symbol, symbolCostLimit)
+        if (symbolCost < symbolCostLimit) {
             val modelState = model.getNextState(previous.modelState, symbol)
-            beam.add(Hypothesis(previous.text + output, matchCost, modelState, lexicon, node))
+            beam.add(Hypothesis(previous.text + output, previous.matchCost + symbolCost, modelState, lexicon, node))
         }
     }
 }

@@ -4,15 +4,21 @@ const val ROOT_NODE = 0
 const val NO_NODE = -1
 
 /** A tree in flat arrays. Nodes are numbered breadth first, and the children of a node are sorted by label. */
-class Trie(private val labels: String, childCounts: IntArray) {
-    private val firstChildren = IntArray(childCounts.size + 1)
+class Trie(private val labels: String, childCounts: PackedIntegers) {
+    private val firstChildren = IntArray(labels.length + 1)
+    private val parents = IntArray(labels.length)
 
     init {
-        firstChildren[ROOT_NODE] = ROOT_NODE + 1
-        for (node in childCounts.indices) {
-            firstChildren[node + 1] = firstChildren[node] + childCounts[node]
+        var child = ROOT_NODE + 1
+        for (node in labels.indices) {
+            firstChildren[node] = child
+            repeat(getInteger(childCounts, node)) { parents[child++] = node }
         }
+        firstChildren[labels.length] = child
     }
+
+    /** The root is its own parent. */
+    fun getParent(node: Int): Int = parents[node]
 
     fun getLabel(node: Int): Char = labels[node]
 
@@ -42,39 +48,12 @@ class Trie(private val labels: String, childCounts: IntArray) {
         return node
     }
 
-    fun getPath(node: Int): String = if (node == ROOT_NODE) "" else getPath(findParent(node)) + labels[node]
-
-    private fun findParent(node: Int): Int {
-        var low = ROOT_NODE
-        var high = node
-        while (low < high) {
-            val middle = (low + high) / 2
-            if (getChildLimit(middle) <= node) low = middle + 1 else high = middle
+    fun getPath(node: Int): String = buildString {
+        var ancestor = node
+        while (ancestor != ROOT_NODE) {
+            append(labels[ancestor])
+            ancestor = parents[ancestor]
         }
-        return low
+        reverse()
     }
-}
-
-/** [paths] holds the concatenated labels from the root to each node. */
-class TrieLayout(val labels: String, val childCounts: IntArray, val paths: List<String>)
-
-fun buildTrieLayout(keys: Collection<String>): TrieLayout {
-    val childCountsByPath = hashMapOf("" to 0)
-    val pathsByDepth = mutableListOf(mutableListOf(""))
-    fun addPath(path: String) {
-        if (path in childCountsByPath) return
-        val parentPath = path.dropLast(1)
-        addPath(parentPath)
-        childCountsByPath[parentPath] = childCountsByPath.getValue(parentPath) + 1
-        childCountsByPath[path] = 0
-        if (path.length == pathsByDepth.size) pathsByDepth.add(mutableListOf())
-        pathsByDepth[path.length].add(path)
-    }
-    keys.sorted().forEach(::addPath)
-    val paths = pathsByDepth.flatten()
-    return TrieLayout(
-        labels = String(CharArray(paths.size) { paths[it].lastOrNull() ?: ' ' }),
-        childCounts = IntArray(paths.size) { childCountsByPath.getValue(paths[it]) },
-        paths = paths,
-    )
 }

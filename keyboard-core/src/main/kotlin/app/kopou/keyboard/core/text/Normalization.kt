@@ -9,7 +9,20 @@ fun normalizeText(text: String): String = Normalizer.normalize(text, Normalizer.
     .replace('\u2019', APOSTROPHE)
     .replace('\u02BC', APOSTROPHE)
 
+private fun isStableCharacter(character: Char): Boolean = when (character) {
+    in '\u0981'..'\u09AF', in '\u09B2'..'\u09CE', 'ৰ', 'ৱ', in 'a'..'z', APOSTROPHE -> true
+    else -> false
+}
+
+/** Tests for characters that [getMatchKey] keeps, without the two pairs that NFC composes or reorders. */
+private fun isStableText(text: String): Boolean =
+    text.all(::isStableCharacter) && "\u09C7\u09BE" !in text && "\u09CD\u09BC" !in text
+
 /** Two words are the same word when their match keys are equal. */
-fun getMatchKey(word: String): String = normalizeText(word).filterNot(::isJoiner).lowercase()
+fun getMatchKey(word: String): String {
+    // Most words are their own key, and the test costs less than the conversions.
+    if (isStableText(word)) return word
+    return normalizeText(word).filterNot(::isJoiner).lowercase()
+}
 
 fun detectScript(word: String): Script = if (word.any(::isAssameseLetterOrSign)) Script.ASSAMESE else Script.ENGLISH
