@@ -15,6 +15,8 @@
     <!-- The Android build compiles the same sources, so Gradle must name the same two versions. -->
     <kotlin.version>2.1.20</kotlin.version>
     <serialization.version>1.8.1</serialization.version>
+    <jmh.version>1.37</jmh.version>
+    <benchmark.sourceDirectory>${project.basedir}/src/benchmark/kotlin</benchmark.sourceDirectory>
   </properties>
 
   <dependencies>
@@ -104,6 +106,10 @@
             <sourceRoot>${project.build.sourceDirectory}</sourceRoot>
             <sourceRoot>${project.basedir}/../android/app/src/main/java</sourceRoot>
           </sourceRoots>
+          <testSourceRoots>
+            <testSourceRoot>${project.build.testSourceDirectory}</testSourceRoot>
+            <testSourceRoot>${benchmark.sourceDirectory}</testSourceRoot>
+          </testSourceRoots>
         </configuration>
       </plugin>
       <plugin>
@@ -129,4 +135,106 @@
       </plugin>
     </plugins>
   </build>
+
+  <profiles>
+    <profile>
+      <!-- `npm run benchmark` writes the workload and then uses this profile. -->
+      <id>benchmark</id>
+      <dependencies>
+        <dependency>
+          <groupId>org.openjdk.jmh</groupId>
+          <artifactId>jmh-core</artifactId>
+          <version>${jmh.version}</version>
+          <scope>test</scope>
+        </dependency>
+        <dependency>
+          <groupId>org.openjdk.jmh</groupId>
+          <artifactId>jmh-generator-bytecode</artifactId>
+          <version>${jmh.version}</version>
+          <scope>test</scope>
+        </dependency>
+        <dependency>
+          <groupId>org.openjdk.jol</groupId>
+          <artifactId>jol-core</artifactId>
+          <version>0.17</version>
+          <scope>test</scope>
+        </dependency>
+      </dependencies>
+      <build>
+        <!-- Keeps the benchmark classes off the class path of the tests. -->
+        <directory>${project.basedir}/target/benchmark</directory>
+        <plugins>
+          <plugin>
+            <groupId>org.jetbrains.kotlin</groupId>
+            <artifactId>kotlin-maven-plugin</artifactId>
+            <executions>
+              <execution>
+                <id>test-compile</id>
+                <!-- JMH generates Java sources from these classes, before the test-compile phase. -->
+                <phase>generate-test-sources</phase>
+                <configuration>
+                  <sourceDirs>
+                    <sourceDir>${benchmark.sourceDirectory}</sourceDir>
+                    <sourceDir>${project.build.testSourceDirectory}/app/kopou/keyboard/core/testing</sourceDir>
+                  </sourceDirs>
+                </configuration>
+              </execution>
+            </executions>
+          </plugin>
+          <plugin>
+            <artifactId>maven-compiler-plugin</artifactId>
+            <executions>
+              <execution>
+                <id>default-testCompile</id>
+                <configuration>
+                  <compileSourceRoots>${project.build.directory}/jmh-sources</compileSourceRoots>
+                </configuration>
+              </execution>
+            </executions>
+          </plugin>
+          <plugin>
+            <groupId>org.codehaus.mojo</groupId>
+            <artifactId>exec-maven-plugin</artifactId>
+            <version>3.5.1</version>
+            <configuration>
+              <classpathScope>test</classpathScope>
+            </configuration>
+            <executions>
+              <execution>
+                <id>generate-benchmarks</id>
+                <phase>process-test-sources</phase>
+                <goals>
+                  <goal>java</goal>
+                </goals>
+                <configuration>
+                  <mainClass>org.openjdk.jmh.generators.bytecode.JmhBytecodeGenerator</mainClass>
+                  <arguments>
+                    <argument>${project.build.testOutputDirectory}</argument>
+                    <argument>${project.build.directory}/jmh-sources</argument>
+                    <argument>${project.build.testOutputDirectory}</argument>
+                    <argument>default</argument>
+                  </arguments>
+                </configuration>
+              </execution>
+              <execution>
+                <id>run-benchmarks</id>
+                <configuration>
+                  <executable>${java.home}/bin/java</executable>
+                  <arguments>
+                    <!-- JOL needs these to measure objects, lambdas included. -->
+                    <argument>-Djdk.attach.allowAttachSelf=true</argument>
+                    <argument>-Djol.magicFieldOffset=true</argument>
+                    <argument>-Djol.skipHotspotSAAttach=true</argument>
+                    <argument>-classpath</argument>
+                    <classpath/>
+                    <argument>app.kopou.keyboard.core.benchmark.MainKt</argument>
+                  </arguments>
+                </configuration>
+              </execution>
+            </executions>
+          </plugin>
+        </plugins>
+      </build>
+    </profile>
+  </profiles>
 </project>
