@@ -79,7 +79,6 @@ export function Button({
 const useStyles = createThemedStyles(colors => ({
   target: { paddingVertical: (SIZES.touchTarget - SIZES.button) / 2 },
   surface: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

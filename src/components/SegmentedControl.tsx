@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
-import { RADII, SPACING } from '../styles/tokens';
+import { RADII, SIZES, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
@@ -14,6 +14,8 @@ interface SegmentedControlProps<T extends string> {
   onChange(value: NoInfer<T>): void;
   /** `tab` switches between views; `radio` chooses a value. */
   role?: 'radio' | 'tab';
+  /** When false, the control is only as wide as its labels. */
+  isWide?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +25,7 @@ export function SegmentedControl<T extends string>({
   value,
   onChange,
   role = 'radio',
+  isWide = true,
   style,
 }: SegmentedControlProps<T>): ReactElement {
   const styles = useStyles();
@@ -42,7 +45,7 @@ export function SegmentedControl<T extends string>({
             aria-checked={role === 'radio' ? isSelected : undefined}
             aria-selected={role === 'tab' ? isSelected : undefined}
             onPress={() => onChange(option)}
-            style={styles.target}
+            style={[styles.target, isWide && styles.growingTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -68,10 +71,12 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.control,
     backgroundColor: colors.inset,
   },
-  target: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
+  target: { flexShrink: 1, padding: SPACING.xs },
+  // On Android, a growing child also stretches its parent to all the available width.
+  growingTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     justifyContent: 'center',
+    minHeight: SIZES.touchTarget - 2 * SPACING.xs,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.badge,
     backgroundColor: colors.inset,

@@ -40,7 +40,8 @@ const styles = StyleSheet.create({
   },
   main: {
     flexGrow: 1,
-    flexShrink: 1,
+    // With flexShrink instead, Yoga would ignore flexBasis and never wrap the row.
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

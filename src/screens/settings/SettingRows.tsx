@@ -106,6 +106,7 @@ export function ChoiceSetting<Name extends ChoiceName>({
             optionLabels={optionLabels}
             value={value}
             onChange={newValue => updateSettings({ [name]: newValue })}
+            isWide={isWide}
             style={isWide && [styles.wideControl, { flexBasis }]}
           />
         }

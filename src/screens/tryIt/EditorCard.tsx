@@ -26,7 +26,10 @@ export function EditorCard({
   const minHeight = SIZES.touchTarget * useWindowDimensions().fontScale;
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
-      <View style={[styles.editor, { minHeight }]}>{children}</View>
+      <View style={[styles.editor, { minHeight }]}>
+        {/* Absolute, so that long text scrolls. On Android it would otherwise grow the card behind the keyboard. */}
+        <View style={StyleSheet.absoluteFill}>{children}</View>
+      </View>
       <View style={styles.footer}>
         {!isCompact && <ExampleList layout={layout} />}
         <Button variant="text" label={strings.clear} onPress={onClear} />
@@ -38,6 +41,6 @@ export function EditorCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
   compactCard: { flexDirection: 'row', paddingVertical: SPACING.sm },
-  editor: { flexGrow: 1, flexBasis: 0, paddingHorizontal: SPACING.xs },
+  editor: { flexGrow: 1, marginHorizontal: SPACING.xs },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
