@@ -42,7 +42,8 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   webServer: {
-    command: `vite --config dev/vite.config.mts --port ${PORT} --strictPort`,
+    // Without --force, a cache that lacks a new import reloads the page during the first test.
+    command: `vite --config dev/vite.config.mts --port ${PORT} --strictPort --force`,
     url: `http://localhost:${PORT}`,
     timeout: 120000,
   },
