@@ -22,13 +22,14 @@ export function containsAssamese(text: string): boolean {
 }
 
 export function getFontStyle(fontSize: number, isAssamese: boolean): TextStyle {
-  return isAssamese
-    ? {
-        fontSize,
-        fontFamily: ASSAMESE_FONT_FAMILY,
-        lineHeight: Math.round(fontSize * ASSAMESE_LINE_HEIGHT_RATIO),
-      }
-    : { fontSize, lineHeight: Math.round(fontSize * LATIN_LINE_HEIGHT_RATIO) };
+  const lineHeightRatio = isAssamese
+    ? ASSAMESE_LINE_HEIGHT_RATIO
+    : LATIN_LINE_HEIGHT_RATIO;
+  return {
+    fontSize,
+    fontFamily: isAssamese ? ASSAMESE_FONT_FAMILY : LATIN_FONT_FAMILY,
+    lineHeight: Math.round(fontSize * lineHeightRatio),
+  };
 }
 
 export function getTextStyle(

@@ -76,6 +76,10 @@ describe('with another default keyboard', () => {
     expect(getEditorText()).toBe('');
   });
 
+  test('the English placeholder has the system font', () => {
+    expect(screen.getByText('Type here')).toHaveStyle({ fontFamily: 'System' });
+  });
+
   test('the notice leads to Setup', () => {
     fireEvent.press(screen.getByLabelText('Open Setup'));
     expect(screen.getByText(/^Step 1 of 2/)).toBeOnTheScreen();
