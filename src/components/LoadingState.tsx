@@ -6,17 +6,13 @@ import { commonStrings } from '../localization/strings/common';
 import { SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 
-interface LoadingStateProps {
-  message?: string;
-}
-
-export function LoadingState({ message }: LoadingStateProps): ReactElement {
+export function LoadingState(): ReactElement {
   const { colors } = useTheme();
   const strings = useStrings(commonStrings);
   return (
     <View style={styles.container}>
       <ActivityIndicator size="large" color={colors.accent} aria-hidden />
-      <AppText color="secondaryText">{message ?? strings.loading}</AppText>
+      <AppText color="secondaryText">{strings.loading}</AppText>
     </View>
   );
 }
