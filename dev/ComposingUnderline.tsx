@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTheme } from '../src/context/ThemeContext';
 import type { EditorState } from '../src/engine/session/InMemoryEditor';
 import type { Unsubscribe } from '../src/native/services';
 import type { TextField } from './textFields';
@@ -7,7 +8,7 @@ import type { TextField } from './textFields';
 function alignWithField(copy: HTMLElement, field: TextField): Unsubscribe {
   const observer = new ResizeObserver(() => {
     const { left, top, height } = field.getBoundingClientRect();
-    const { font, padding, color } = getComputedStyle(field);
+    const { font, padding } = getComputedStyle(field);
     Object.assign(copy.style, {
       left: `${left + field.clientLeft}px`,
       top: `${top}px`,
@@ -15,7 +16,6 @@ function alignWithField(copy: HTMLElement, field: TextField): Unsubscribe {
       height: `${height}px`,
       font,
       padding,
-      textDecorationColor: color,
     });
     copy.scrollTo(field.scrollLeft, field.scrollTop);
   });
@@ -34,6 +34,7 @@ export function ComposingUnderline({
   field,
   editor: { text, composingRange },
 }: ComposingUnderlineProps): ReactElement | null {
+  const { colors } = useTheme();
   if (!composingRange) {
     return null;
   }
@@ -41,6 +42,7 @@ export function ComposingUnderline({
     <div
       aria-hidden
       className={`field-copy ${field.localName}`}
+      style={{ textDecorationColor: colors.text }}
       ref={(copy: HTMLDivElement) => alignWithField(copy, field)}
     >
       {text.slice(0, composingRange.start)}
