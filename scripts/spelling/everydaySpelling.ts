@@ -6,6 +6,7 @@
 const HABITS: [pattern: RegExp, choices: string][] = [
   [/aa/, 'a a a a a a aa'],
   [/a(?=')/, 'o o o a'],
+  [/ay$/, 'oi oy oi ay oi ai'],
   [/a/, 'o o o o o a a a a a -'],
   [/ii/, 'i i i ee'],
   [/uu/, 'u u u oo'],

@@ -11,7 +11,9 @@ export interface TaggedPair extends SpellingPair {
 
 const SCHEME_WORD_COUNT = 3_000;
 /** Each count adds one more spelling for that many of the most frequent words. */
-const EVERYDAY_WORD_COUNTS = [30_000, 3_000, 1_000, 1_000, 300, 300, 300];
+const EVERYDAY_WORD_COUNTS = [
+  30_000, 3_000, 1_000, 1_000, 300, 300, 300, 100, 100, 100, 100, 100, 100,
+];
 
 /** Reads rows of Latin spelling, Assamese word and optional source tag. */
 export function readSpellingPairs(filePath: string): TaggedPair[] {

@@ -1,10 +1,10 @@
 import { getMatchKey } from '../text/normalization';
 import { isWellFormedWord } from '../text/orthography';
 import { rankEnglishWords } from './english';
-import { isListedWord, type LanguageData } from './LanguageData';
+import type { LanguageData } from './LanguageData';
 import type { PhoneticInput } from './PhoneticInput';
 import { PhoneticMatcher } from './PhoneticMatcher';
-import { Ranking } from './Ranking';
+import { type Candidate, Ranking } from './Ranking';
 import { SpellingSearch } from './SpellingSearch';
 import { PHONETIC_SLOT_COUNT, STRIP_SLOT_COUNT } from './types';
 import { buildNextWordLexicon } from './WordPairs';
@@ -81,7 +81,9 @@ export class BuiltInWordIndex {
   }
 
   findByPrefix(prefixKey: string): string[] {
-    const ranking = new Ranking(STRIP_SLOT_COUNT, this.isAllowed);
+    const ranking = new Ranking(STRIP_SLOT_COUNT, ({ key }) =>
+      this.isAllowed(key),
+    );
     for (const { lexicon } of this.matchers) {
       lexicon.rankWord(prefixKey, 0, ranking);
       lexicon.rankCompletions(prefixKey, 0, ranking);
@@ -111,13 +113,28 @@ export class BuiltInWordIndex {
   private rankWholeWords(input: PhoneticInput): Ranking {
     const ranking = new Ranking(
       PHONETIC_SLOT_COUNT,
-      key =>
-        this.isAllowed(key) &&
-        (isListedWord(this.language, key) || isWellFormedWord(key)),
+      (candidate, best) =>
+        this.isAllowed(candidate.key) && this.isPlausible(candidate, best),
     );
     this.matchers.forEach(matcher => matcher.rankWholeWords(input, ranking));
     this.rankGeneratedWords(input.latin, ranking);
     return ranking;
+  }
+
+  /**
+   * An unlisted or English word must cost about as little as the best word, or
+   * be a form of it. Otherwise it is only a misreading of that word's spelling.
+   */
+  private isPlausible({ key, cost }: Candidate, best?: Candidate): boolean {
+    const { assameseWords, englishWords, weights } = this.language;
+    if (assameseWords.hasKey(key)) {
+      return true;
+    }
+    const isMisreading =
+      best !== undefined &&
+      cost > best.cost + weights.unlistedWordMargin &&
+      !key.startsWith(best.key);
+    return !isMisreading && (englishWords.hasKey(key) || isWellFormedWord(key));
   }
 
   private rankGeneratedWords(latin: string, ranking: Ranking): void {
@@ -136,7 +153,7 @@ export class BuiltInWordIndex {
       weights.englishWordCost + weights.englishLetterCost * latin.length;
     const englishRanking = new Ranking(
       1,
-      key => key !== latin && this.isAllowed(key),
+      ({ key }) => key !== latin && this.isAllowed(key),
     );
     rankEnglishWords(this.language, latin, weights.typoCost, englishRanking);
     for (const { key, cost } of englishRanking.getCandidates()) {

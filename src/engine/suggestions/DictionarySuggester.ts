@@ -2,7 +2,7 @@ import type { UserWord } from '../../words/types';
 import { detectScript, getMatchKey } from '../text/normalization';
 import { BuiltInWordIndex } from './BuiltInWordIndex';
 import { applyTypedCase, rankEnglishWords } from './english';
-import { isListedWord, type LanguageData } from './LanguageData';
+import type { LanguageData } from './LanguageData';
 import type { PhoneticInput } from './PhoneticInput';
 import { Ranking } from './Ranking';
 import {
@@ -94,7 +94,9 @@ export class DictionarySuggester implements Suggester {
 
   completeEnglish(prefix: string): Suggestion[] {
     const prefixKey = getMatchKey(prefix);
-    const ranking = new Ranking(STRIP_SLOT_COUNT, key => this.isAllowed(key));
+    const ranking = new Ranking(STRIP_SLOT_COUNT, ({ key }) =>
+      this.isAllowed(key),
+    );
     rankEnglishWords(
       this.language,
       prefixKey,
@@ -163,6 +165,8 @@ export class DictionarySuggester implements Suggester {
     if (this.userWords.getWord(key) !== undefined) {
       return 'user';
     }
-    return isListedWord(this.language, key) ? 'builtIn' : 'generated';
+    const { assameseWords, englishWords } = this.language;
+    const isListed = assameseWords.hasKey(key) || englishWords.hasKey(key);
+    return isListed ? 'builtIn' : 'generated';
   }
 }

@@ -24,6 +24,7 @@ export interface RankingWeights {
   previewCompletionLetterCost: number;
   wholeWordBonus: number;
   generatedWordCost: number;
+  unlistedWordMargin: number;
   typoCost: number;
   userWordMargin: number;
   userCompletionMargin: number;
@@ -46,12 +47,6 @@ export interface LanguageData {
   conjuncts: readonly ConjunctEntry[];
   spellingModel: SpellingModel;
   weights: RankingWeights;
-}
-
-export function isListedWord(language: LanguageData, key: string): boolean {
-  return (
-    language.assameseWords.hasKey(key) || language.englishWords.hasKey(key)
-  );
 }
 
 export async function loadLanguageData(

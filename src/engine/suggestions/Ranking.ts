@@ -3,6 +3,9 @@ export interface Candidate {
   cost: number;
 }
 
+/** `best` is the cheapest candidate so far. */
+type CandidateFilter = (candidate: Candidate, best?: Candidate) => boolean;
+
 /** No match of a full buffer costs this much. */
 const MAX_MATCH_COST = 1_000_000;
 
@@ -13,7 +16,7 @@ export class Ranking {
 
   constructor(
     private readonly capacity: number,
-    private readonly isAllowed: (key: string) => boolean,
+    private readonly isAllowed: CandidateFilter,
   ) {}
 
   acceptsCost(cost: number): boolean {
@@ -28,7 +31,7 @@ export class Ranking {
       other => other.key === key,
     );
     if (duplicateIndex < 0) {
-      if (this.isAllowed(key)) {
+      if (this.isAllowed({ key, cost }, this.candidates[0])) {
         this.insertCandidate({ key, cost });
       }
     } else if (cost < this.candidates[duplicateIndex].cost) {

@@ -42,7 +42,7 @@ class BuiltInWordIndex(private val language: LanguageData, private val isAllowed
     }
 
     fun findByPrefix(prefixKey: String): List<String> {
-        val ranking = Ranking(STRIP_SLOT_COUNT, isAllowed)
+        val ranking = Ranking(STRIP_SLOT_COUNT) { (key), _ -> isAllowed(key) }
         for (matcher in matchers) {
             matcher.lexicon.rankWord(prefixKey, 0, ranking)
             matcher.lexicon.rankCompletions(prefixKey, 0, ranking)
@@ -65,12 +65,23 @@ class BuiltInWordIndex(private val language: LanguageData, private val isAllowed
     }
 
     private fun rankWholeWords(input: PhoneticInput): Ranking {
-        val ranking = Ranking(PHONETIC_SLOT_COUNT) { key ->
-            isAllowed(key) && (isListedWord(language, key) || isWellFormedWord(key))
+        val ranking = Ranking(PHONETIC_SLOT_COUNT) { candidate, best ->
+            isAllowed(candidate.key) && isPlausible(candidate, best)
         }
         matchers.forEach { it.rankWholeWords(input, ranking) }
         rankGeneratedWords(input.latin, ranking)
         return ranking
+    }
+
+    /**
+     * An unlisted or English word must cost about as little as the best word, or be a form of it. Otherwise it is
+     * only a misreading of that word's spelling.
+     */
+    private fun isPlausible(candidate: Candidate, best: Candidate?): Boolean {
+        val (key, cost) = candidate
+        if (assameseWords.hasKey(key)) return true
+        val isMisreading = best != null && cost > best.cost + weights.unlistedWordMargin && !key.startsWith(best.key)
+        return !isMisreading && (language.englishWords.hasKey(key) || isWellFormedWord(key))
     }
 
     private fun rankGeneratedWords(latin: String, ranking: Ranking) {
@@ -82,7 +93,7 @@ class BuiltInWordIndex(private val language: LanguageData, private val isAllowed
     /** The literal slot already offers an English word that equals the buffer. */
     private fun rankBestEnglishWord(latin: String, ranking: Ranking) {
         val matchCost = weights.englishWordCost + weights.englishLetterCost * latin.length
-        val englishRanking = Ranking(1) { key -> key != latin && isAllowed(key) }
+        val englishRanking = Ranking(1) { (key), _ -> key != latin && isAllowed(key) }
         rankEnglishWords(language, latin, weights.typoCost, englishRanking)
         for ((key, cost) in englishRanking.getCandidates()) ranking.add(key, matchCost + cost)
     }

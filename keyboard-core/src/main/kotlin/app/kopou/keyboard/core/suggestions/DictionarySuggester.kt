@@ -51,7 +51,7 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
 
     override fun completeEnglish(prefix: String): List<Suggestion> {
         val prefixKey = getMatchKey(prefix)
-        val ranking = Ranking(STRIP_SLOT_COUNT, ::isAllowed)
+        val ranking = Ranking(STRIP_SLOT_COUNT) { (key), _ -> isAllowed(key) }
         rankEnglishWords(language, prefixKey, language.weights.englishEditCost, ranking)
         val keys = userWords.findByPrefix(prefixKey) + ranking.getKeys()
         return fillSlots(keys, STRIP_SLOT_COUNT).map { createSuggestion(it, prefix) }
@@ -85,7 +85,7 @@ class DictionarySuggester(private val language: LanguageData, userWords: List<Us
 
     private fun getKind(key: String): SuggestionKind = when {
         userWords.getWord(key) != null -> SuggestionKind.USER
-        isListedWord(language, key) -> SuggestionKind.BUILT_IN
+        language.assameseWords.hasKey(key) || language.englishWords.hasKey(key) -> SuggestionKind.BUILT_IN
         else -> SuggestionKind.GENERATED
     }
 }

@@ -21,6 +21,7 @@ class RankingWeights(
     val previewCompletionLetterCost: Int,
     val wholeWordBonus: Int,
     val generatedWordCost: Int,
+    val unlistedWordMargin: Int,
     val typoCost: Int,
     val userWordMargin: Int,
     val userCompletionMargin: Int,
@@ -44,9 +45,6 @@ data class LanguageData(
     val spellingModel: SpellingModel,
     val weights: RankingWeights,
 )
-
-fun isListedWord(language: LanguageData, key: String): Boolean =
-    language.assameseWords.hasKey(key) || language.englishWords.hasKey(key)
 
 fun loadLanguageData(assets: AssetReader): LanguageData {
     val assamese = assets.readJson<WordListData>("assameseWords.json")

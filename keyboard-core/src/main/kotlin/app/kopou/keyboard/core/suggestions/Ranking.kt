@@ -2,11 +2,14 @@ package app.kopou.keyboard.core.suggestions
 
 data class Candidate(val key: String, val cost: Int)
 
+/** `best` is the cheapest candidate so far. */
+typealias CandidateFilter = (candidate: Candidate, best: Candidate?) -> Boolean
+
 /** No match of a full buffer costs this much. */
 private const val MAX_MATCH_COST = 1_000_000
 
 /** Keeps the cheapest distinct keys. Of equal costs, the first added wins. */
-class Ranking(private val capacity: Int, private val isAllowed: (key: String) -> Boolean) {
+class Ranking(private val capacity: Int, private val isAllowed: CandidateFilter) {
     private val candidates = ArrayList<Candidate>(capacity + 1)
     private var costLimit = MAX_MATCH_COST
 
@@ -16,7 +19,7 @@ class Ranking(private val capacity: Int, private val isAllowed: (key: String) ->
         if (!acceptsCost(cost)) return
         val duplicateIndex = candidates.indexOfFirst { it.key == key }
         if (duplicateIndex < 0) {
-            if (isAllowed(key)) insertCandidate(Candidate(key, cost))
+            if (isAllowed(Candidate(key, cost), candidates.firstOrNull())) insertCandidate(Candidate(key, cost))
         } else if (cost < candidates[duplicateIndex].cost) {
             candidates.removeAt(duplicateIndex)
             insertCandidate(Candidate(key, cost))

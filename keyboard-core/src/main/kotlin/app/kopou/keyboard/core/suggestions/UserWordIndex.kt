@@ -72,7 +72,7 @@ class UserWordIndex(language: LanguageData, userWords: List<UserWord>) {
 
     private fun findKeys(rankMatches: (Ranking) -> Unit): List<String> {
         // A word can match twice: by its text and by its saved spelling.
-        val ranking = Ranking(2 * STRIP_SLOT_COUNT) { true }
+        val ranking = Ranking(2 * STRIP_SLOT_COUNT) { _, _ -> true }
         rankMatches(ranking)
         return ranking.getCandidates().map { rankedKeys[it.cost - 1] }.distinct()
     }
