@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTheme } from '../src/context/ThemeContext';
-import type { EditorState } from '../src/engine/session/InMemoryEditor';
+import type { EditorSnapshot } from '../src/engine/session/InMemoryEditor';
 import type { Unsubscribe } from '../src/native/services';
 import type { TextField } from './textFields';
 
@@ -26,7 +26,7 @@ function alignWithField(copy: HTMLElement, field: TextField): Unsubscribe {
 
 interface ComposingUnderlineProps {
   field: TextField;
-  editor: EditorState;
+  editor: EditorSnapshot;
 }
 
 /** A browser cannot style part of a field, so a transparent copy over it carries the underline. */

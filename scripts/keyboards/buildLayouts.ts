@@ -5,7 +5,7 @@ import {
   PAGE_IDS,
   PAGE_VARIANTS,
   type Key,
-  type KeyRow,
+  type LayoutRow,
   type PackedKey,
   type PackedLayouts,
   type PageQuery,
@@ -61,7 +61,7 @@ export function buildLayouts(): PackedLayouts {
   const rows = new InternTable<PackedLayouts['rows'][number]>();
   const pages: PackedLayouts['pages'] = {};
 
-  function addPage(pageName: string, pageRows: KeyRow[]): void {
+  function addPage(pageName: string, pageRows: LayoutRow[]): void {
     pages[pageName] = pageRows.map(row =>
       rows.getIndex({
         indent: row.indent,

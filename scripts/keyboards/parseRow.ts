@@ -4,7 +4,7 @@ import type {
   Key,
   KeyAction,
   KeyAppearance,
-  KeyRow,
+  LayoutRow,
 } from '../../src/keyboard/types';
 
 /** An entry of `keys` in functionKeys.json. */
@@ -106,7 +106,7 @@ function getAlternativeTokens(
 }
 
 /** Parses space-separated tokens: a key's text, `{namedKey}` or `{literal:text}`. */
-export function parseRow(row: string, context: RowContext): KeyRow {
+export function parseRow(row: string, context: RowContext): LayoutRow {
   const keys = row
     .split(' ')
     .map(parseToken)

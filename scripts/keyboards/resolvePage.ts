@@ -6,7 +6,7 @@ import qwerty from '../../keyboards/qwerty.json';
 import simple from '../../keyboards/simple.json';
 import symbols from '../../keyboards/symbols.json';
 import type { LayoutId, Script } from '../../src/engine/types';
-import type { KeypadId, KeyRow, PageQuery } from '../../src/keyboard/types';
+import type { KeypadId, LayoutRow, PageQuery } from '../../src/keyboard/types';
 import { parseRow, type RowContext } from './parseRow';
 
 interface PageSource {
@@ -56,7 +56,7 @@ function getRows(source: PageSource, query: PageQuery): string[] {
 function parseRows(
   rows: string[],
   context: Omit<RowContext, 'columnCount' | 'hasNumberRow'>,
-): KeyRow[] {
+): LayoutRow[] {
   const tokenCounts = rows.map(row => row.split(' ').length);
   return rows.map((row, index) =>
     parseRow(row, {
@@ -72,7 +72,7 @@ function parseBottomRow(
   row: string,
   mode: Script,
   digitScript: Script,
-): KeyRow {
+): LayoutRow {
   return parseRow(row, {
     mode,
     digitScript,
@@ -82,7 +82,7 @@ function parseBottomRow(
   });
 }
 
-export function resolvePage(query: PageQuery): KeyRow[] {
+export function resolvePage(query: PageQuery): LayoutRow[] {
   const { mode, page, variant } = query;
   const digitScript = mode === 'as' ? query.digitScript : 'en';
   const source = getPageSource(query);
@@ -99,7 +99,7 @@ export function resolvePage(query: PageQuery): KeyRow[] {
   ];
 }
 
-export function resolveKeypad(keypad: KeypadId): KeyRow[] {
+export function resolveKeypad(keypad: KeypadId): LayoutRow[] {
   return parseRows(keypads[keypad], {
     mode: 'en',
     digitScript: 'en',
@@ -108,6 +108,6 @@ export function resolveKeypad(keypad: KeypadId): KeyRow[] {
 }
 
 /** Returns the keys under the emoji panel. */
-export function resolveEmojiPage(mode: Script): KeyRow[] {
+export function resolveEmojiPage(mode: Script): LayoutRow[] {
   return [parseBottomRow(functionKeys.emojiRow, mode, mode)];
 }

@@ -1,7 +1,7 @@
 import type {
   Key,
   KeypadId,
-  KeyRow,
+  LayoutRow,
   PackedKey,
   PackedLayouts,
   PageQuery,
@@ -32,7 +32,7 @@ export function unpackKey(key: PackedKey): Key {
 
 /** Looks up pages that the asset build has already resolved. */
 export class KeyboardLayouts {
-  private readonly rows: KeyRow[];
+  private readonly rows: LayoutRow[];
   private readonly pages: PackedLayouts['pages'];
 
   constructor(packed: PackedLayouts) {
@@ -44,15 +44,15 @@ export class KeyboardLayouts {
     this.pages = packed.pages;
   }
 
-  getPage(query: PageQuery): KeyRow[] {
+  getPage(query: PageQuery): LayoutRow[] {
     return this.getRows(getPageName(query));
   }
 
-  getKeypad(keypad: KeypadId): KeyRow[] {
+  getKeypad(keypad: KeypadId): LayoutRow[] {
     return this.getRows(keypad);
   }
 
-  private getRows(pageName: string): KeyRow[] {
+  private getRows(pageName: string): LayoutRow[] {
     return this.pages[pageName].map(index => this.rows[index]);
   }
 }

@@ -34,7 +34,7 @@ export interface Key {
   alternatives: Key[];
 }
 
-export interface KeyRow {
+export interface LayoutRow {
   /** The flex weight of the empty space at each end. */
   indent: number;
   keys: Key[];

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
-import type { EditorState } from '../../engine/session/InMemoryEditor';
+import type { EditorSnapshot } from '../../engine/session/InMemoryEditor';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { TEXT_VARIANTS, type TextVariant } from '../../styles/tokens';
 import { getTextStyle } from '../../styles/typography';
@@ -10,7 +10,7 @@ import { AppText } from '../AppText';
 const CARET_DESCENT_RATIO = 0.2;
 
 interface EditorTextProps {
-  editor: EditorState;
+  editor: EditorSnapshot;
   variant: TextVariant;
   placeholder: string;
 }

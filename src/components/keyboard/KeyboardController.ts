@@ -1,11 +1,11 @@
 import type { HoldAction } from '../../engine/session/holdActions';
 import {
   InMemoryEditor,
-  type EditorState,
+  type EditorSnapshot,
   type TextRange,
 } from '../../engine/session/InMemoryEditor';
 import { KeyboardSession } from '../../engine/session/KeyboardSession';
-import type { Capitalization, ShiftState } from '../../engine/session/shift';
+import type { Capitalization, ShiftMode } from '../../engine/session/shift';
 import type { LanguageData } from '../../engine/suggestions/LanguageData';
 import type { Suggestion } from '../../engine/suggestions/types';
 import { APOSTROPHE } from '../../engine/text/characters';
@@ -30,10 +30,10 @@ export interface HoldMenuState {
 }
 
 export interface KeyboardState {
-  editor: EditorState;
+  editor: EditorSnapshot;
   layout: LayoutId;
   mode: Script;
-  shift: ShiftState;
+  shift: ShiftMode;
   page: PageId;
   suggestions: Suggestion[];
   menu: HoldMenuState | null;

@@ -1,4 +1,4 @@
-import type { ShiftState } from '../../engine/session/shift';
+import type { ShiftMode } from '../../engine/session/shift';
 import type { Suggestion } from '../../engine/suggestions/types';
 import type { LayoutId, Script } from '../../engine/types';
 import {
@@ -11,7 +11,7 @@ import type { Key } from '../../keyboard/types';
 export interface KeyStatus {
   layout: LayoutId;
   mode: Script;
-  shift: ShiftState;
+  shift: ShiftMode;
 }
 
 export function formatWithWord(template: string, word: string): string {
@@ -21,7 +21,7 @@ export function formatWithWord(template: string, word: string): string {
 /** A shift key with a label is the page key of Simple. */
 function getShiftName(
   key: Key,
-  shift: ShiftState,
+  shift: ShiftMode,
   { keyNames }: KeyboardStrings,
 ): string {
   if (key.label !== '') {

@@ -6,7 +6,7 @@ export interface TextRange {
   end: number;
 }
 
-export interface EditorState {
+export interface EditorSnapshot {
   text: string;
   /** An empty range is the cursor. */
   selection: TextRange;
@@ -14,7 +14,7 @@ export interface EditorState {
 }
 
 export class InMemoryEditor implements TextEditor {
-  private state: EditorState;
+  private state: EditorSnapshot;
 
   constructor(text: string = '') {
     const selection = { start: text.length, end: text.length };
@@ -22,7 +22,7 @@ export class InMemoryEditor implements TextEditor {
   }
 
   /** Returns an immutable snapshot, which React can hold as state. */
-  getState(): EditorState {
+  getState(): EditorSnapshot {
     return this.state;
   }
 

@@ -6,11 +6,7 @@ import type { LayoutId, Script } from '../types';
 import { Composer } from './Composer';
 import { buildHoldActions, type HoldAction } from './holdActions';
 import { convertKey } from './keyOutput';
-import {
-  shouldCapitalize,
-  type Capitalization,
-  type ShiftState,
-} from './shift';
+import { shouldCapitalize, type Capitalization, type ShiftMode } from './shift';
 import { EMPTY_STRIP, buildStrip, type Strip } from './strip';
 import type { TextEditor } from './TextEditor';
 
@@ -38,7 +34,7 @@ export class KeyboardSession {
   private capitalization: Capitalization = 'none';
   private toggledMode: Script | null = null;
   /** Null while auto-capitalization decides. */
-  private manualShift: ShiftState | null = null;
+  private manualShift: ShiftMode | null = null;
   private cachedStrip: Strip | null = null;
 
   constructor(options: KeyboardSessionOptions) {
@@ -54,7 +50,7 @@ export class KeyboardSession {
     return this.toggledMode ?? this.settings.defaultMode;
   }
 
-  get shift(): ShiftState {
+  get shift(): ShiftMode {
     return this.manualShift ?? (this.needsAutoCapital() ? 'once' : 'off');
   }
 

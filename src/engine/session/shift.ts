@@ -1,6 +1,6 @@
 import { dropLastWhile, isSpace } from './wordContext';
 
-export type ShiftState = 'off' | 'once' | 'lock';
+export type ShiftMode = 'off' | 'once' | 'lock';
 export type Capitalization = 'none' | 'characters' | 'words' | 'sentences';
 
 const OPENING_PUNCTUATION = '"\'([{“‘';

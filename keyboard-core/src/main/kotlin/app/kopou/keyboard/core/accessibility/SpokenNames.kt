@@ -10,7 +10,7 @@ import app.kopou.keyboard.core.layout.SuggestionNames
 import app.kopou.keyboard.core.layout.formatWithWord
 import app.kopou.keyboard.core.model.Script
 import app.kopou.keyboard.core.scene.KeyStatus
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 import app.kopou.keyboard.core.suggestions.Suggestion
 import app.kopou.keyboard.core.suggestions.SuggestionKind
 
@@ -38,10 +38,10 @@ internal fun getSuggestionName(suggestion: Suggestion, names: SuggestionNames): 
 }
 
 /** A shift key with a label is the page key of Simple. */
-private fun getShiftName(key: Key, shift: ShiftState, names: KeyNames): String = when {
-    key.label.isNotEmpty() -> if (shift == ShiftState.OFF) names.firstPage else names.secondPage
-    shift == ShiftState.OFF -> names.shiftOff
-    shift == ShiftState.ONCE -> names.shiftOnce
+private fun getShiftName(key: Key, shift: ShiftMode, names: KeyNames): String = when {
+    key.label.isNotEmpty() -> if (shift == ShiftMode.OFF) names.firstPage else names.secondPage
+    shift == ShiftMode.OFF -> names.shiftOff
+    shift == ShiftMode.ONCE -> names.shiftOnce
     else -> names.shiftLock
 }
 

@@ -4,9 +4,9 @@ import app.kopou.keyboard.core.editor.FieldKind
 import app.kopou.keyboard.core.emoji.EmojiPanel
 import app.kopou.keyboard.core.emoji.getEmojiKeyRowBounds
 import app.kopou.keyboard.core.layout.KeyGrid
-import app.kopou.keyboard.core.layout.KeyRow
 import app.kopou.keyboard.core.layout.KeyboardFrame
 import app.kopou.keyboard.core.layout.KeypadId
+import app.kopou.keyboard.core.layout.LayoutRow
 import app.kopou.keyboard.core.layout.LruCache
 import app.kopou.keyboard.core.layout.PageId
 import app.kopou.keyboard.core.layout.PageQuery
@@ -18,7 +18,7 @@ import app.kopou.keyboard.core.scene.KeyboardScene
 import app.kopou.keyboard.core.scene.KeyboardStyle
 import app.kopou.keyboard.core.scene.Notice
 import app.kopou.keyboard.core.session.KeyboardSession
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 
 /** Four pages in each of the two modes, a keypad and the emoji page. */
 private const val CACHED_GRID_COUNT = 10
@@ -31,7 +31,7 @@ internal class SceneBuilder(
 ) {
     private val layouts = resources.assets.layouts
     private val styles = LruCache<Pair<Viewport, Settings>, KeyboardStyle>(capacity = 1)
-    private val grids = LruCache<Pair<List<KeyRow>, KeyboardFrame>, KeyGrid>(CACHED_GRID_COUNT)
+    private val grids = LruCache<Pair<List<LayoutRow>, KeyboardFrame>, KeyGrid>(CACHED_GRID_COUNT)
     private var emojiPanel: EmojiPanel? = null
 
     fun getStyle(viewport: Viewport): KeyboardStyle = styles.getOrPut(viewport to session.settings) {
@@ -44,7 +44,7 @@ internal class SceneBuilder(
         val policy = session.policy
         val showsEmoji = page == OpenPage.EMOJI
         // The session turns shift off after one letter, but a finger that stays on the key keeps the page.
-        val shift = if (isShiftHeld && session.shift == ShiftState.OFF) ShiftState.ONCE else session.shift
+        val shift = if (isShiftHeld && session.shift == ShiftMode.OFF) ShiftMode.ONCE else session.shift
         val rows = selectRows(page, shift, viewport.display.isTablet)
         return KeyboardScene(
             style = style,
@@ -74,10 +74,10 @@ internal class SceneBuilder(
         return emojiPanel
     }
 
-    private fun selectRows(page: OpenPage, shift: ShiftState, isTablet: Boolean): List<KeyRow> {
+    private fun selectRows(page: OpenPage, shift: ShiftMode, isTablet: Boolean): List<LayoutRow> {
         val pageId = when (page) {
             OpenPage.EMOJI -> return layouts.getEmojiPage(session.mode)
-            OpenPage.LETTERS -> if (shift == ShiftState.OFF) PageId.LETTERS else PageId.SHIFTED
+            OpenPage.LETTERS -> if (shift == ShiftMode.OFF) PageId.LETTERS else PageId.SHIFTED
             OpenPage.SYMBOLS -> PageId.SYMBOLS
             OpenPage.MORE_SYMBOLS -> PageId.MORE_SYMBOLS
         }

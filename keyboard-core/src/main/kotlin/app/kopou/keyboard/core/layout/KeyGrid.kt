@@ -7,7 +7,7 @@ private const val MAX_GAP_FRACTION = 0.165f
 class PositionedKey(val key: Key, val bounds: Bounds, val touchBounds: Bounds)
 
 /** The keys of one page. Their touch bounds cover [bounds] with no gap or overlap. */
-class KeyGrid(rows: List<KeyRow>, val bounds: Bounds, private val metrics: KeyboardMetrics) {
+class KeyGrid(rows: List<LayoutRow>, val bounds: Bounds, private val metrics: KeyboardMetrics) {
     val keys: List<PositionedKey> = bounds.insetBy(metrics.padding).copy(top = bounds.top)
         .splitIntoRows(rows.size)
         .flatMapIndexed { index, rowBounds -> positionRow(rows[index], rowBounds, index == rows.lastIndex) }
@@ -19,7 +19,7 @@ class KeyGrid(rows: List<KeyRow>, val bounds: Bounds, private val metrics: Keybo
         (point.y < bottom || bottom == bounds.bottom) && (point.x < right || right == bounds.right)
     }
 
-    private fun positionRow(row: KeyRow, rowBounds: Bounds, isLastRow: Boolean): List<PositionedKey> {
+    private fun positionRow(row: LayoutRow, rowBounds: Bounds, isLastRow: Boolean): List<PositionedKey> {
         val edgeWeights = row.keys.runningFold(row.indent) { weight, key -> weight + key.width }
         val unitWidth = rowBounds.width / (edgeWeights.last() + row.indent)
         val edges = edgeWeights.map { rowBounds.left + it * unitWidth }

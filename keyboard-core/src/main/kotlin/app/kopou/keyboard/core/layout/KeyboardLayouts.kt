@@ -73,7 +73,7 @@ data class Key(
 )
 
 /** [indent] is the weight of the empty space at each end. */
-class KeyRow(val indent: Float, val keys: List<Key>)
+class LayoutRow(val indent: Float, val keys: List<Key>)
 
 /** [SHIFTED] replaces [LETTERS] while shift is on; it is page 2 of Simple. */
 enum class PageId(val id: String) {
@@ -106,18 +106,18 @@ class PackedLayouts(val keys: List<Key>, val rows: List<PackedRow>, val pages: M
 
 /** Looks up pages that the asset build has already resolved. */
 class KeyboardLayouts(packed: PackedLayouts) {
-    private val rows = packed.rows.map { row -> KeyRow(row.indent, row.keyIndexes.map(packed.keys::get)) }
+    private val rows = packed.rows.map { row -> LayoutRow(row.indent, row.keyIndexes.map(packed.keys::get)) }
     private val pages = packed.pages
 
-    fun getPage(query: PageQuery): List<KeyRow> = with(query) {
+    fun getPage(query: PageQuery): List<LayoutRow> = with(query) {
         val formFactor = if (isTablet) "tablet" else "phone"
         getRows("${layout.id}/${mode.id}/${page.id}/${variant.id}/${digitScript.id}/$formFactor")
     }
 
-    fun getKeypad(keypad: KeypadId): List<KeyRow> = getRows(keypad.id)
+    fun getKeypad(keypad: KeypadId): List<LayoutRow> = getRows(keypad.id)
 
     /** Returns the keys under the emoji panel. */
-    fun getEmojiPage(mode: Script): List<KeyRow> = getRows("emoji/${mode.id}")
+    fun getEmojiPage(mode: Script): List<LayoutRow> = getRows("emoji/${mode.id}")
 
-    private fun getRows(pageName: String): List<KeyRow> = pages.getValue(pageName).map(rows::get)
+    private fun getRows(pageName: String): List<LayoutRow> = pages.getValue(pageName).map(rows::get)
 }

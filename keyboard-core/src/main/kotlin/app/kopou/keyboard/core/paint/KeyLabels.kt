@@ -10,7 +10,7 @@ import app.kopou.keyboard.core.layout.Point
 import app.kopou.keyboard.core.model.Script
 import app.kopou.keyboard.core.scene.KeyStatus
 import app.kopou.keyboard.core.scene.KeyboardStyle
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 import app.kopou.keyboard.core.text.isLatinLetter
 
 private const val LABEL_MARGIN_DP = 2f
@@ -53,7 +53,7 @@ internal class KeyLabels(
     }
 
     private fun layOutLabel(key: Key, bounds: Bounds): TextRun {
-        val isActive = key.action == KeyAction.SHIFT && status.shift != ShiftState.OFF
+        val isActive = key.action == KeyAction.SHIFT && status.shift != ShiftMode.OFF
         val color = when {
             key.appearance == KeyAppearance.ACCENT -> colors.accentKeyLabel
             isActive -> colors.accentLabel

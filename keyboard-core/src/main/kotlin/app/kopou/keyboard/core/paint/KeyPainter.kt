@@ -14,7 +14,7 @@ import app.kopou.keyboard.core.layout.createCenteredBounds
 import app.kopou.keyboard.core.scene.KeyStatus
 import app.kopou.keyboard.core.scene.KeyboardScene
 import app.kopou.keyboard.core.scene.KeyboardStyle
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 
 /** Covers the pages and shift states that one typing session alternates between. */
 private const val CACHED_PAGE_COUNT = 12
@@ -54,14 +54,14 @@ internal class KeyPainter {
 
     private fun createDrawing(key: Key, bounds: Bounds, runs: List<TextRun>, scene: KeyboardScene): KeyDrawing {
         val colors = scene.style.colors
-        val shift = if (key.action == KeyAction.SHIFT) scene.keyStatus.shift else ShiftState.OFF
-        val (color, pressedColor) = when (if (shift == ShiftState.OFF) key.appearance else KeyAppearance.LETTER) {
+        val shift = if (key.action == KeyAction.SHIFT) scene.keyStatus.shift else ShiftMode.OFF
+        val (color, pressedColor) = when (if (shift == ShiftMode.OFF) key.appearance else KeyAppearance.LETTER) {
             KeyAppearance.LETTER -> colors.key to colors.keyPressed
             KeyAppearance.FUNCTION -> colors.functionKey to colors.functionKeyPressed
             KeyAppearance.ACCENT -> colors.accentKey to colors.accentKeyPressed
         }
         val shadowBounds = bounds.offsetBy(0f, scene.frame.metrics.keyShadowHeight).roundToPixels()
-        val lockBar = if (shift == ShiftState.LOCK) positionLockBar(bounds, scene.frame) else null
+        val lockBar = if (shift == ShiftMode.LOCK) positionLockBar(bounds, scene.frame) else null
         return KeyDrawing(bounds, shadowBounds, color, pressedColor, runs, lockBar)
     }
 

@@ -10,7 +10,7 @@ import app.kopou.keyboard.core.layout.KeyboardFrame
 import app.kopou.keyboard.core.layout.KeyboardStrings
 import app.kopou.keyboard.core.model.LayoutId
 import app.kopou.keyboard.core.model.Script
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 import app.kopou.keyboard.core.suggestions.STRIP_SLOT_COUNT
 import app.kopou.keyboard.core.suggestions.Suggestion
 
@@ -24,7 +24,7 @@ data class KeyboardStyle(
 )
 
 /** The state that the function keys show. */
-data class KeyStatus(val layout: LayoutId, val mode: Script, val shift: ShiftState, val enterAction: EnterAction)
+data class KeyStatus(val layout: LayoutId, val mode: Script, val shift: ShiftMode, val enterAction: EnterAction)
 
 /** A result or an error that briefly replaces the suggestions. */
 data class Notice(val text: String, val isError: Boolean)

@@ -37,7 +37,7 @@ class KeyboardSession(
     private var toggledMode: Script? = null
 
     /** Null while auto-capitalization decides. */
-    private var manualShift: ShiftState? = null
+    private var manualShift: ShiftMode? = null
 
     var settings: Settings = settings
         set(value) {
@@ -59,7 +59,7 @@ class KeyboardSession(
     val mode: Script get() = toggledMode ?: if (policy.startsInEnglish) Script.ENGLISH else settings.defaultMode
 
     /** Is computed on access, so that a hidden keyboard reads nothing from the editor. */
-    val shift: ShiftState get() = manualShift ?: if (needsAutoCapital()) ShiftState.ONCE else ShiftState.OFF
+    val shift: ShiftMode get() = manualShift ?: if (needsAutoCapital()) ShiftMode.ONCE else ShiftMode.OFF
 
     /** The Latin buffer. */
     val composing: String get() = composer.composition?.buffer.orEmpty()
@@ -108,7 +108,7 @@ class KeyboardSession(
 
     /** Returns the text that [pressKey] types for [key] in the current mode and shift state. */
     fun getKeyOutput(key: String): String = when {
-        key.length == 1 && isLatinLetter(key[0]) && shift != ShiftState.OFF -> key.uppercase()
+        key.length == 1 && isLatinLetter(key[0]) && shift != ShiftMode.OFF -> key.uppercase()
         else -> convertKey(key, mode, settings.digitScript)
     }
 
@@ -146,12 +146,12 @@ class KeyboardSession(
     }
 
     fun pressShift() {
-        manualShift = if (shift == ShiftState.OFF) ShiftState.ONCE else ShiftState.OFF
+        manualShift = if (shift == ShiftMode.OFF) ShiftMode.ONCE else ShiftMode.OFF
     }
 
     /** For the second tap of a double tap. */
     fun lockShift() {
-        manualShift = ShiftState.LOCK
+        manualShift = ShiftMode.LOCK
     }
 
     /** A keypad stays in En, since its field accepts only ASCII digits. */
@@ -159,7 +159,7 @@ class KeyboardSession(
         if (policy.kind.isKeypad) return
         editor.runBatchEdit(composer::commitForModeChange)
         toggledMode = if (mode == Script.ASSAMESE) Script.ENGLISH else Script.ASSAMESE
-        manualShift = ShiftState.OFF
+        manualShift = ShiftMode.OFF
         refreshSuggestions()
     }
 
@@ -204,7 +204,7 @@ class KeyboardSession(
     }
 
     private fun releaseShift() {
-        if (manualShift != ShiftState.LOCK) manualShift = null
+        if (manualShift != ShiftMode.LOCK) manualShift = null
     }
 
     private fun needsAutoCapital(): Boolean = mode == Script.ENGLISH &&

@@ -2,7 +2,7 @@ package app.kopou.keyboard.core.session
 
 import app.kopou.keyboard.core.editor.Capitalization
 
-enum class ShiftState { OFF, ONCE, LOCK }
+enum class ShiftMode { OFF, ONCE, LOCK }
 
 private const val OPENING_PUNCTUATION = "\"'([{“‘"
 private const val CLOSING_PUNCTUATION = "\"')]}”’"

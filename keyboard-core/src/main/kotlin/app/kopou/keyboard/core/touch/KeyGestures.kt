@@ -6,7 +6,7 @@ import app.kopou.keyboard.core.layout.KeyAction
 import app.kopou.keyboard.core.layout.Popup
 import app.kopou.keyboard.core.layout.PositionedKey
 import app.kopou.keyboard.core.layout.positionAlternatives
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 import kotlin.math.abs
 import kotlin.math.withSign
 
@@ -80,7 +80,7 @@ internal class ShiftGesture(
     private val isDoubleTap: Boolean,
 ) : Gesture {
     /** False when this press turns shift off. */
-    val holdsShift: Boolean = touch.context.scene.keyStatus.shift == ShiftState.OFF
+    val holdsShift: Boolean = touch.context.scene.keyStatus.shift == ShiftMode.OFF
 
     override fun onStart() {
         if (isDoubleTap) touch.context.commands.lockShift() else touch.context.commands.pressKey(pressedKey.key)

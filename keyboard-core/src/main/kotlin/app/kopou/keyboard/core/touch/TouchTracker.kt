@@ -6,7 +6,7 @@ import app.kopou.keyboard.core.platform.ScheduledTask
 import app.kopou.keyboard.core.platform.TaskScheduler
 import app.kopou.keyboard.core.scene.KeyboardCommands
 import app.kopou.keyboard.core.scene.KeyboardScene
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 
 private const val DOUBLE_TAP_MILLIS = 300
 
@@ -69,7 +69,7 @@ class TouchTracker(
         val touch = Touch(context, pointer.position, timeMillis, ::scheduleTask)
         touchesByPointerId[pointer.id] = touch
         val followsShiftTap = shiftTapMillis?.let { timeMillis - it <= DOUBLE_TAP_MILLIS } ?: false
-        val wasShiftLocked = context.scene.keyStatus.shift == ShiftState.LOCK
+        val wasShiftLocked = context.scene.keyStatus.shift == ShiftMode.LOCK
         val gesture = createGesture(touch, followsShiftTap)
         shiftTapMillis = timeMillis.takeIf { gesture is ShiftGesture && !followsShiftTap && !wasShiftLocked }
         if (gesture !is MenuGesture) context.menu = null

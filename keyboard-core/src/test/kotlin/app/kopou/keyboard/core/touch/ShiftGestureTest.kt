@@ -2,7 +2,7 @@ package app.kopou.keyboard.core.touch
 
 import app.kopou.keyboard.core.layout.KeyAction
 import app.kopou.keyboard.core.model.LayoutId
-import app.kopou.keyboard.core.session.ShiftState
+import app.kopou.keyboard.core.session.ShiftMode
 import app.kopou.keyboard.core.testing.KeyboardDriver
 import kotlin.test.Test
 import kotlin.test.assertEquals
@@ -32,7 +32,7 @@ class ShiftGestureTest {
     @Test
     fun `two slow taps leave shift off`(): Unit = with(keyboard) {
         repeat(2) { tapKey(KeyAction.SHIFT) }
-        assertEquals(ShiftState.OFF, scene.keyStatus.shift)
+        assertEquals(ShiftMode.OFF, scene.keyStatus.shift)
     }
 
     @Test
@@ -40,7 +40,7 @@ class ShiftGestureTest {
         screen.tapAt(findKey(KeyAction.SHIFT), pauseMillis = 50)
         screen.tapAt(letterKey, pauseMillis = 50)
         tapKey(KeyAction.SHIFT)
-        assertEquals(ShiftState.ONCE, scene.keyStatus.shift)
+        assertEquals(ShiftMode.ONCE, scene.keyStatus.shift)
     }
 
     @Test
