@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const PORT = Number(process.env.E2E_PORT ?? 5183);
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -26,7 +27,6 @@ export default defineConfig({
   workers: 1,
   forbidOnly: true,
   reporter: 'list',
-  // The first test also waits for Vite to bundle the dependencies.
   timeout: 180000,
   expect: { timeout: 20000 },
   use: {
@@ -42,8 +42,9 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   webServer: {
-    // Without --force, a cache that lacks a new import reloads the page during the first test.
-    command: `vite --config dev/vite.config.mts --port ${PORT} --strictPort --force`,
+    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
+    // React reports its warnings only in development, and they fail a test.
+    env: { NODE_ENV: 'development' },
     url: `http://localhost:${PORT}`,
     timeout: 120000,
   },

@@ -27,6 +27,14 @@ const workletsPlugin: Plugin = {
   },
 };
 
+const dependencyOptions = {
+  resolve: { extensions: EXTENSIONS },
+  moduleTypes: { '.js': 'jsx' as const },
+  // The icon library requires this Flow source optionally, for fonts that CSS loads here.
+  external: ['@react-native/assets-registry/registry'],
+  plugins: [workletsPlugin],
+};
+
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
   appType: 'mpa',
@@ -38,13 +46,12 @@ export default defineConfig({
     extensions: EXTENSIONS,
   },
   oxc: { jsx: { runtime: 'automatic' } },
-  optimizeDeps: {
-    rolldownOptions: {
-      resolve: { extensions: EXTENSIONS },
-      moduleTypes: { '.js': 'jsx' },
-      // The icon library requires this Flow source optionally, for fonts that CSS loads here.
-      external: ['@react-native/assets-registry/registry'],
-      plugins: [workletsPlugin],
-    },
+  optimizeDeps: { rolldownOptions: dependencyOptions },
+  // The Playwright tests run on a build, so they work beside a running dev server.
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: dependencyOptions,
   },
 });
