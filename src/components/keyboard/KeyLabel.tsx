@@ -117,6 +117,7 @@ export function KeyHint({ label }: KeyHintProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', top: 0, right: 0, paddingHorizontal: 2 },
+  // The margin grows with the key, so that a tablet's larger hint clears the rounded corner.
+  hint: { position: 'absolute', top: 0, right: '4%', paddingHorizontal: 1 },
   modeLabel: { flexDirection: 'row' },
 });
