@@ -1,3 +1,4 @@
+import { readJson } from '../readJson';
 import { getMatchKey } from '../text/normalization';
 import type { AssetReader } from '../types';
 import { Lexicon, type LexiconData } from './Lexicon';
@@ -52,26 +53,26 @@ export interface LanguageData {
 export async function loadLanguageData(
   assets: AssetReader,
 ): Promise<LanguageData> {
-  async function readJson<T>(fileName: string): Promise<T> {
-    return JSON.parse(await assets.readText(fileName));
-  }
-  const assamese = await readJson<WordListData>('assameseWords.json');
-  const english = await readJson<WordListData>('englishWords.json');
+  const assamese = await readJson<WordListData>(assets, 'assameseWords.json');
+  const english = await readJson<WordListData>(assets, 'englishWords.json');
   const corrections = await readJson<Record<string, string>>(
+    assets,
     'misspellings.json',
   );
   const displayForms = [...assamese.displayForms, ...english.displayForms];
   return {
     assameseWords: new Lexicon(assamese.lexicon),
-    suffixes: new Lexicon(await readJson('suffixes.json')),
+    suffixes: new Lexicon(await readJson(assets, 'suffixes.json')),
     englishWords: new Lexicon(english.lexicon),
     displayFormsByKey: new Map(
       displayForms.map(word => [getMatchKey(word), word]),
     ),
-    wordPairs: await readJson('wordPairs.json'),
+    wordPairs: await readJson(assets, 'wordPairs.json'),
     corrections: new Map(Object.entries(corrections)),
-    conjuncts: await readJson('conjuncts.json'),
-    spellingModel: new SpellingModel(await readJson('spellingModel.json')),
-    weights: await readJson('rankingWeights.json'),
+    conjuncts: await readJson(assets, 'conjuncts.json'),
+    spellingModel: new SpellingModel(
+      await readJson(assets, 'spellingModel.json'),
+    ),
+    weights: await readJson(assets, 'rankingWeights.json'),
   };
 }

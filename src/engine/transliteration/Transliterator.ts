@@ -1,3 +1,4 @@
+import { readJson } from '../readJson';
 import { HASANTA } from '../text/characters';
 import type { AssetReader } from '../types';
 
@@ -88,7 +89,5 @@ export class Transliterator {
 export async function loadTransliterator(
   assets: AssetReader,
 ): Promise<Transliterator> {
-  return new Transliterator(
-    JSON.parse(await assets.readText('phoneticRules.json')),
-  );
+  return new Transliterator(await readJson(assets, 'phoneticRules.json'));
 }
