@@ -1,4 +1,4 @@
-import { endsWithConsonant } from './suffixes';
+import { endsWithConsonant } from '../../src/engine/session/wordContext';
 
 /** The forms from which all others follow. The examples are those of যা. */
 type PrincipalParts = readonly [

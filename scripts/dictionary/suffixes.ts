@@ -1,4 +1,4 @@
-import { isConsonant, NUKTA } from '../../src/engine/text/characters';
+import { endsWithConsonant } from '../../src/engine/session/wordContext';
 
 const CASE_SUFFIXES = 'ৰ ক ত লৈ লৈকে তকৈ ৰপৰা'.split(' ');
 const CLASSIFIERS =
@@ -13,10 +13,6 @@ const DERIVATIONAL_SUFFIXES =
 const VERB_SUFFIXES =
   'ছে ছিল ছোঁ ছিলোঁ ছা লে লোঁ লা ব বা বলৈ বৰ বলগীয়া ওঁতে'.split(' ');
 const MIN_STEM_LENGTH = 2;
-
-export function endsWithConsonant(text: string): boolean {
-  return isConsonant(text.slice(-1)) || text.endsWith(NUKTA);
-}
 
 function addCaseSuffixes(stem: string): string[] {
   const suffixes = endsWithConsonant(stem)

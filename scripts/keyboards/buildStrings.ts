@@ -2,7 +2,7 @@ import assamese from '../../keyboards/strings/as.json';
 import english from '../../keyboards/strings/en.json';
 import type { Script } from '../../src/engine/types';
 import type { KeyboardStrings } from '../../src/keyboard/keyboardAssets';
-import { createLabel } from './parseRow';
+import { createLabel } from '../../src/engine/text/characters';
 
 const CAPITALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 

@@ -1,4 +1,5 @@
 import functionKeys from '../../keyboards/functionKeys.json';
+import { convertDigits, createLabel } from '../../src/engine/text/characters';
 import type { Script } from '../../src/engine/types';
 import type {
   Key,
@@ -35,22 +36,9 @@ const NAMED_KEYS = functionKeys.keys as Record<
   KeyDefinition | undefined
 >;
 const LITERAL_PREFIX = 'literal:';
-const ASSAMESE_DIGITS = '০১২৩৪৫৬৭৮৯';
-const DOTTED_CIRCLE = '\u25CC';
-
-/** A combining sign needs a base character to be drawn on. */
-export function createLabel(text: string): string {
-  return /^\p{M}/u.test(text) ? DOTTED_CIRCLE + text : text;
-}
 
 function isDigit(text: string): boolean {
   return /^\d$/.test(text);
-}
-
-function convertDigits(text: string, script: Script): string {
-  return script === 'as'
-    ? text.replace(/\d/g, digit => ASSAMESE_DIGITS[Number(digit)])
-    : text;
 }
 
 function parseToken(token: string): KeyDefinition {

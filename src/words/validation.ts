@@ -1,4 +1,9 @@
-import { APOSTROPHE, HASANTA, isJoiner } from '../engine/text/characters';
+import {
+  APOSTROPHE,
+  HASANTA,
+  isJoiner,
+  startsWithSign,
+} from '../engine/text/characters';
 import { normalizeText } from '../engine/text/normalization';
 import type { Script } from '../engine/types';
 
@@ -20,7 +25,6 @@ export type LatinError = 'latinTooLong' | 'latinInvalidCharacter';
 
 const DIGIT = /[0-9০-৯]/;
 const ENGLISH_WORD = /^[A-Za-z]+$/;
-const LEADING_SIGN = /^[\u0981-\u0983\u09BC\u09BE-\u09CD\u09D7\u09E2\u09E3]/;
 /** The characters that the Phonetic composing buffer can hold. */
 const SCHEME_TEXT = /^[A-Za-z'^~`<_]*$/;
 
@@ -50,7 +54,7 @@ export function validateWord(word: string, script: Script): WordError | null {
   if (!text.split('').every((_, index) => isAssameseAt(text, index))) {
     return 'notAssamese';
   }
-  return LEADING_SIGN.test(text) ? 'startsWithSign' : null;
+  return startsWithSign(text) ? 'startsWithSign' : null;
 }
 
 /** An empty `latin` is valid, because the spelling is optional. */

@@ -1,7 +1,7 @@
+import { convertDigits } from '../text/characters';
 import type { Script } from '../types';
 
 const DANDA = '।';
-const ASSAMESE_DIGITS = '০১২৩৪৫৬৭৮৯';
 const ASCII_DIGIT = /^[0-9]$/;
 const DECIMAL_WITH_DANDA = new RegExp(`^[0-9০-৯]${DANDA}[0-9০-৯]$`);
 
@@ -23,9 +23,7 @@ export function convertKey(
   if (key === '.') {
     return DANDA;
   }
-  return digitScript === 'as' && ASCII_DIGIT.test(key)
-    ? ASSAMESE_DIGITS[Number(key)]
-    : key;
+  return ASCII_DIGIT.test(key) ? convertDigits(key, digitScript) : key;
 }
 
 /** Returns the text that replaces both the last character of `textBeforeCursor` and `typedText`, if any. */

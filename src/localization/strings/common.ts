@@ -10,7 +10,6 @@ export const commonStrings = defineStrings({
     saveFailed: 'Could not save the change. Free some space and try again.',
     layoutNames: { phonetic: 'Phonetic', simple: 'Simple', old: 'Old' },
     scriptTags: { as: 'As', en: 'En' },
-    digits: '0123456789',
     monthNames: [
       'January',
       'February',
@@ -35,7 +34,6 @@ export const commonStrings = defineStrings({
     saveFailed: "সলনিটো সাঁচিব পৰা নগ'ল। অলপ ঠাই খালী কৰি পুনৰ চেষ্টা কৰক।",
     layoutNames: { phonetic: 'ধ্বনিভিত্তিক', simple: 'সৰল', old: 'পুৰণি' },
     scriptTags: { as: 'As', en: 'En' },
-    digits: '০১২৩৪৫৬৭৮৯',
     monthNames: [
       'জানুৱাৰী',
       'ফেব্ৰুৱাৰী',

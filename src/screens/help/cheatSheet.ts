@@ -1,3 +1,4 @@
+import { createLabel } from '../../engine/text/characters';
 import { normalizeText } from '../../engine/text/normalization';
 import type {
   PhoneticRule,
@@ -7,8 +8,6 @@ import exampleSpellings from './exampleSpellings.json';
 
 /** An example's Latin spelling, by the first spelling of its row. */
 const EXAMPLE_SPELLINGS: Record<string, string | undefined> = exampleSpellings;
-const LEADING_SIGN = /^[\u0981-\u0983\u09BC-\u09CD]/;
-const DOTTED_CIRCLE = '\u25CC';
 
 export interface CheatSheetRow {
   kind: PhoneticRule['kind'];
@@ -31,9 +30,7 @@ function groupRules(rules: readonly PhoneticRule[]): PhoneticRule[][] {
 
 function listOutputs(rules: PhoneticRule[]): string[] {
   const outputs = rules.flatMap(rule => [rule.output, rule.signOutput ?? '']);
-  return [...new Set(outputs)]
-    .filter(output => output !== '')
-    .map(output => output.replace(LEADING_SIGN, sign => DOTTED_CIRCLE + sign));
+  return [...new Set(outputs)].filter(output => output !== '').map(createLabel);
 }
 
 export function buildCheatSheet(
